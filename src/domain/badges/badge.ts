@@ -1,0 +1,6 @@
+export type UnlockedBadge = {
+  id: string;
+  unlockedAt: string;
+  /** The session that unlocked the badge. The badge outlives its deletion. */
+  sessionId: string;
+};

@@ -1,0 +1,12 @@
+import type { UnlockedBadge } from '@/domain/badges/badge';
+import type { CompletedChallenge } from '@/domain/challenges/challenge';
+import type { Session } from './session';
+
+/** Everything that an athlete has earned. All stats derive from it. The arrays are unordered. */
+export type TrainingLog = {
+  sessions: Session[];
+  challenges: CompletedChallenge[];
+  badges: UnlockedBadge[];
+};
+
+export const EMPTY_TRAINING_LOG: TrainingLog = { sessions: [], challenges: [], badges: [] };
