@@ -1,0 +1,5 @@
+import type { Exercise, Sport } from './exercise';
+
+export function matchesSport(exercise: Exercise, sport: Sport): boolean {
+  return sport === 'general' || exercise.sports.includes(sport);
+}
