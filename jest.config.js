@@ -29,7 +29,7 @@ function createScreenProject(platform) {
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '\\.css$': '<rootDir>/test/emptyModule.js',

@@ -1,0 +1,8 @@
+import type { Goal, Sport } from '@/domain/exercises/exercise';
+
+/** Choices that replace the profile's for the next workout only. */
+export type TodaySetup = {
+  sport: Sport;
+  goal: Goal;
+  isEquipmentDisabled: boolean;
+};
