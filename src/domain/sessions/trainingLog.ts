@@ -10,3 +10,7 @@ export type TrainingLog = {
 };
 
 export const EMPTY_TRAINING_LOG: TrainingLog = { sessions: [], challenges: [], badges: [] };
+
+export function findSession(log: TrainingLog, sessionId: string): Session | undefined {
+  return log.sessions.find((session) => session.id === sessionId);
+}
