@@ -1,0 +1,88 @@
+// The single source of the color tokens. `npm run generate:theme` turns each one into
+// class names: `surfaceMuted` becomes `bg-surface-muted` and `border-surface-muted`.
+
+const sharedColors = {
+  ink: '#16181D',
+  inkRay: '#1F2229',
+  white: '#FFFFFF',
+  scrim: '#0D0E119E',
+  textOnInverse: '#F7F5F0',
+  textOnInverseSecondary: '#B6B9C0',
+  accent: '#D4F53C',
+  accentShadow: '#93B00E',
+  accentRay: '#DEFA62',
+  accentControl: '#C1DF39',
+  accentTrack: '#B6D237',
+  onAccent: '#16181D',
+  onAccentSecondary: '#3F4A12',
+  blockWarmup: '#FFB62E',
+  blockStrength: '#5C9BFF',
+  blockPlyo: '#FF7250',
+  blockCooldown: '#35CFB4',
+  streak: '#E8392E',
+  chartBar: '#666C7A',
+  mediaBackground: '#F0ECE8',
+};
+
+const lightColors = {
+  ...sharedColors,
+  background: '#EAE7E1',
+  surface: '#FDFCFA',
+  surfaceMuted: '#EFECE7',
+  surfaceInverse: '#16181D',
+  surfaceInverseRaised: '#2C2F38',
+  textPrimary: '#16181D',
+  textSecondary: '#5A5750',
+  accentText: '#465C00',
+  accentMuted: '#EEF9BE',
+  selected: '#16181D',
+  onSelected: '#F7F5F0',
+  onSelectedIcon: '#D4F53C',
+  checked: '#16181D',
+  onChecked: '#D4F53C',
+  toast: '#16181D',
+  danger: '#B3261A',
+  dangerMuted: '#FCE7E3',
+  onDanger: '#FFFFFF',
+  track: '#DAD6CD',
+  border: '#E3DFD7',
+  borderStrong: '#7E7A72',
+  blockWarmupText: '#7D5000',
+  blockStrengthText: '#1A55C4',
+  blockPlyoText: '#AE3010',
+  blockCooldownText: '#086758',
+};
+
+export type ThemeColors = typeof lightColors;
+export type ColorToken = keyof ThemeColors;
+
+const darkColors: ThemeColors = {
+  ...sharedColors,
+  background: '#0D0E11',
+  surface: '#1A1C21',
+  surfaceMuted: '#262930',
+  surfaceInverse: '#23262E',
+  surfaceInverseRaised: '#383C47',
+  textPrimary: '#F7F5F0',
+  textSecondary: '#A9ACB4',
+  accentText: '#D4F53C',
+  accentMuted: '#2C3410',
+  selected: '#F7F5F0',
+  onSelected: '#16181D',
+  onSelectedIcon: '#16181D',
+  checked: '#D4F53C',
+  onChecked: '#16181D',
+  toast: '#383C47',
+  danger: '#FF8F80',
+  dangerMuted: '#3B1A16',
+  onDanger: '#16181D',
+  track: '#363A44',
+  border: '#2C2F37',
+  borderStrong: '#80848E',
+  blockWarmupText: '#FFB62E',
+  blockStrengthText: '#82B2FF',
+  blockPlyoText: '#FF8D70',
+  blockCooldownText: '#35CFB4',
+};
+
+export const PALETTE = { light: lightColors, dark: darkColors };
