@@ -61,16 +61,17 @@ export function buildSessionDraft({
   const activeSec = overrides.activeSec ?? Math.round(durationMin * 60 * completedFraction);
   return {
     id,
-    workoutId: overrides.workoutId ?? `workout-${id}`,
+    workoutId: `workout-${id}`,
     startedAt,
-    endedAt: overrides.endedAt ?? addSeconds(startedAt, activeSec).toISOString(),
+    endedAt: addSeconds(startedAt, activeSec).toISOString(),
     localDate,
     durationMin,
     sport,
     goal,
     activeSec,
     slots,
-    mirrorUsed: overrides.mirrorUsed ?? false,
+    mirrorUsed: false,
+    ...overrides,
   };
 }
 

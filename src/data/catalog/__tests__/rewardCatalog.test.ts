@@ -15,7 +15,7 @@ function listTemplateIds(period: string) {
 }
 
 function toIconExportName(icon: string) {
-  return `mdi-${icon}`.replace(/-(.)/g, (_, letter) => letter.toUpperCase());
+  return `mdi-${icon}`.replace(/-(.)/g, (_, letter: string) => letter.toUpperCase());
 }
 
 describe('the catalog', () => {

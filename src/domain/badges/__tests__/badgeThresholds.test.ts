@@ -45,7 +45,7 @@ const CASES: [string, number, (value: number) => LogEntry[]][] = [
   ['rhythm-master', 4, listActiveWeeks],
   ['season-star', 8, listActiveWeeks],
   ['two-sport-star', 2, listSports],
-  ['anywhere-athlete', 3, (count) => Array(count).fill({ gear: ['bodyweight'] })],
+  ['anywhere-athlete', 3, (count) => Array<LogEntry>(count).fill({ gear: ['bodyweight'] })],
   ['move-collector', 15, listDistinctSlots],
   ['time-traveler', 3, (count) => listDurationsUpTo(45).slice(0, count)],
   ['goal-getter', 4, (count) => GOALS.slice(0, count).map((goal) => ({ goal }))],
