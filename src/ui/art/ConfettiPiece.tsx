@@ -19,7 +19,7 @@ const COLORS: ColorToken[] = [
   'blockPlyo',
   'blockCooldown',
 ];
-const COLORS_ON_ACCENT: ColorToken[] = ['ink', 'blockPlyo', 'blockStrength', 'white'];
+const COLORS_ON_ACCENT: ColorToken[] = ['ink', 'blockPlyo', 'blockStrength', 'white', 'ink'];
 
 type ConfettiPieceProps = { index: number };
 

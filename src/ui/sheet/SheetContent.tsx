@@ -35,11 +35,7 @@ export function SheetContent({
     <SurfaceContext value="surface">
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          gap: 12,
-          paddingHorizontal: 16,
-          paddingBottom: footer ? footerHeight + 4 : bottomInset + 8,
-        }}
+        contentContainerStyle={{ gap: 12, paddingHorizontal: 16 }}
       >
         {title !== undefined && (
           <View className="min-h-13 justify-center gap-0.5 pt-1.5 pr-14 pl-1">
@@ -60,6 +56,7 @@ export function SheetContent({
           className="absolute top-1 right-4 z-10"
         />
         {children}
+        <View style={{ height: footer ? footerHeight : bottomInset }} />
       </BottomSheetScrollView>
       {footer ? (
         <View
