@@ -53,14 +53,22 @@ function getContrastRatio(...hexColors: string[]) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-describe.each(Object.entries(PALETTE))('%s theme', (_theme, colors) => {
-  test.each(TEXT_PAIRS)('%s on %s has a contrast of at least 4.5:1', (text, fill) => {
-    expect(getContrastRatio(colors[text], colors[fill])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  });
+describe.each(Object.entries(PALETTE))('%s theme', (_theme, colors: Record<string, string>) => {
+  test.each(TEXT_PAIRS)(
+    '%s on %s has a contrast of at least 4.5:1',
+    (text: string, fill: string) => {
+      expect(getContrastRatio(colors[text], colors[fill])).toBeGreaterThanOrEqual(
+        MIN_TEXT_CONTRAST,
+      );
+    },
+  );
 
-  test.each(PAGE_FILLS)('a control outline on %s has a contrast of at least 3:1', (fill) => {
-    expect(getContrastRatio(colors.borderStrong, colors[fill])).toBeGreaterThanOrEqual(
-      MIN_OUTLINE_CONTRAST,
-    );
-  });
+  test.each(PAGE_FILLS)(
+    'a control outline on %s has a contrast of at least 3:1',
+    (fill: string) => {
+      expect(getContrastRatio(colors.borderStrong, colors[fill])).toBeGreaterThanOrEqual(
+        MIN_OUTLINE_CONTRAST,
+      );
+    },
+  );
 });
