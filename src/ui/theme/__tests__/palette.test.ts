@@ -63,12 +63,9 @@ describe.each(Object.entries(PALETTE))('%s theme', (_theme, colors: Record<strin
     },
   );
 
-  test.each(PAGE_FILLS)(
-    'a control outline on %s has a contrast of at least 3:1',
-    (fill: string) => {
-      expect(getContrastRatio(colors.borderStrong, colors[fill])).toBeGreaterThanOrEqual(
-        MIN_OUTLINE_CONTRAST,
-      );
-    },
-  );
+  test.each(PAGE_FILLS)('a control outline on %s has a contrast of at least 3:1', (fill) => {
+    expect(getContrastRatio(colors.borderStrong, colors[fill])).toBeGreaterThanOrEqual(
+      MIN_OUTLINE_CONTRAST,
+    );
+  });
 });
