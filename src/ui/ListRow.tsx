@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
+import { RowActionContext } from './RowActionContext';
 import { Text } from './Text';
 import type { Color } from './theme/useColor';
 
@@ -29,6 +30,7 @@ export function ListRow({
   onPress,
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
 }: ListRowProps): ReactElement {
+  const action = useContext(RowActionContext);
   const content = (
     <>
       {leading}
@@ -54,6 +56,8 @@ export function ListRow({
       role="button"
       label={accessibilityLabel}
       onPress={onPress}
+      accessibilityActions={action && [{ name: 'rowAction', label: action.label }]}
+      onAccessibilityAction={action?.onActivate}
       feedback="fade"
       className={ROW_CLASSES}
     >
