@@ -1,3 +1,5 @@
+import { MathUtils } from 'three';
+
 import type { Prop } from '../rig/clip';
 import { GRIP_IN_HAND } from '../rig/dimensions';
 import type { Pose } from '../rig/pose';
@@ -6,6 +8,8 @@ import type { Pose } from '../rig/pose';
 export type Hold = { prop: Prop; pose: Pose };
 
 const FIRM_GRIP = 0.95;
+/** More than 180, because the rope's middle lags and the hands are ahead of the feet. */
+const ROPE_UNDER_FEET_DEG = 200;
 
 export const DUMBBELLS_AT_SIDES: Hold = {
   prop: { type: 'dumbbellPair' },
@@ -68,7 +72,8 @@ export const JUMP_ROPE_AT_HIPS: Hold = {
 
 /** Returns the rope's angle for a `resolvePose`. It is under the feet at `underFeetSec`. */
 export function getRopeTurn(timeSec: number, periodSec: number, underFeetSec: number): Pose {
-  return { ropeAngle: (540 + (360 * (timeSec - underFeetSec)) / periodSec) % 360 };
+  const turnDeg = (360 * (timeSec - underFeetSec)) / periodSec;
+  return { ropeAngle: MathUtils.euclideanModulo(ROPE_UNDER_FEET_DEG + turnDeg, 360) };
 }
 
 /** An overhand grip. With `shrug: 1` the arms are straight when the pelvis is 0.895 below. */
