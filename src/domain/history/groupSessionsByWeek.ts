@@ -1,7 +1,6 @@
 import { type DateRange, getPeriodRange } from '@/domain/calendar/dateRange';
 import { toWeekIndex } from '@/domain/calendar/dayIndex';
 import type { LocalDate } from '@/domain/calendar/localDate';
-import { calculateEarnedPoints } from '@/domain/points/rewardPoints';
 import type { Session } from '@/domain/sessions/session';
 import { sumActiveMinutes } from '@/domain/sessions/sessionMinutes';
 import { sortOldestFirst } from '@/domain/sessions/sessionOrder';
@@ -11,8 +10,6 @@ import { groupBy } from './groupBy';
 
 export type HistoryEntry = {
   session: Session;
-  /** Includes the rewards of the challenges that the session completed. */
-  earnedPoints: number;
   restReason: RestReason | undefined;
 };
 
@@ -28,7 +25,6 @@ export type HistoryWeek = DateRange & {
 export function groupSessionsByWeek(log: TrainingLog, today: LocalDate): HistoryWeek[] {
   const sortedSessions = sortOldestFirst(log.sessions);
   const restMarks = getRestMarks(sortedSessions);
-  const challengesBySessionId = groupBy(log.challenges, (challenge) => challenge.sessionId);
   const sessionsByWeek = groupBy(sortedSessions.reverse(), ({ localDate }) =>
     toWeekIndex(localDate),
   );
@@ -37,13 +33,6 @@ export function groupSessionsByWeek(log: TrainingLog, today: LocalDate): History
     ...getPeriodRange('weekly', sessions[0].localDate),
     weeksAgo: toWeekIndex(today) - weekIndex,
     minutes: sumActiveMinutes(sessions),
-    entries: sessions.map((session) => ({
-      session,
-      earnedPoints: calculateEarnedPoints({
-        session,
-        completedChallenges: challengesBySessionId.get(session.id) ?? [],
-      }),
-      restReason: restMarks.get(session.id),
-    })),
+    entries: sessions.map((session) => ({ session, restReason: restMarks.get(session.id) })),
   }));
 }

@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toLocalDate } from '@/domain/calendar/localDate';
+import { listPastChallenges } from '@/domain/challenges/listPastChallenges';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useProfile } from '@/hooks/useProfile';
+import type { StackScreenProps } from '@/navigation/routes';
+import { CardList } from '@/ui/CardList';
+import { IconTile } from '@/ui/IconTile';
+import { ListRow } from '@/ui/ListRow';
+import { NavigationBar } from '@/ui/NavigationBar';
+import { Screen } from '@/ui/Screen';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Text } from '@/ui/Text';
+import { CurrentChallengeCard } from './components/CurrentChallengeCard';
+import { PastChallengeRow } from './components/PastChallengeRow';
+
+export function ChallengesScreen({ navigation }: StackScreenProps<'Challenges'>): ReactElement {
+  const { t } = useTranslation();
+  const { rewardRules } = useCatalog();
+  const startDate = toLocalDate(new Date(useProfile().createdAt));
+  const log = useAppStore((state) => state.log);
+  const today = useAppStore((state) => state.today);
+  const pastChallenges = useMemo(
+    () => listPastChallenges({ log, rules: rewardRules, startDate, today }),
+    [log, rewardRules, startDate, today],
+  );
+
+  return (
+    <Screen
+      gap={12}
+      header={
+        <NavigationBar
+          title={t('challenges.title')}
+          back={{ label: t('actions.back'), onPress: () => navigation.goBack() }}
+        />
+      }
+    >
+      <CurrentChallengeCard period="daily" />
+      <CurrentChallengeCard period="weekly" />
+      <Text variant="caption" color="secondary" className="px-1 text-center">
+        {t('challenges.qualification')}
+      </Text>
+      <SectionHeader title={t('challenges.past.title')} detail={t('challenges.past.detail')} />
+      <CardList>
+        {pastChallenges.map((challenge) => (
+          <PastChallengeRow key={challenge.id} challenge={challenge} />
+        ))}
+        {pastChallenges.length === 0 && (
+          <ListRow
+            leading={<IconTile icon="calendar-sync" />}
+            title={t('challenges.past.emptyTitle')}
+            subtitle={t('challenges.past.emptyBody')}
+          />
+        )}
+      </CardList>
+    </Screen>
+  );
+}

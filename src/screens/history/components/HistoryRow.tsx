@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { SessionRow } from '@/components/SessionRow';
+import type { HistoryEntry } from '@/domain/history/groupSessionsByWeek';
+import { getActiveMinutes } from '@/domain/sessions/sessionMinutes';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useServices } from '@/hooks/useServices';
+import { RowActionContext } from '@/ui/RowActionContext';
+import { Tag } from '@/ui/Tag';
+
+type HistoryRowProps = { entry: HistoryEntry; onOpen: () => void; onRequestDeletion: () => void };
+
+export function HistoryRow({ entry, onOpen, onRequestDeletion }: HistoryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { formatDay } = useDateFormat();
+  const { session, restReason } = entry;
+
+  // Activation cancels React Native's touch, so the row does not also call `onOpen` on release.
+  const longPress = Gesture.LongPress()
+    .runOnJS(true)
+    .withTestId(`long-press-${session.id}`)
+    .onStart(() => {
+      haptics.playEffect('light');
+      onRequestDeletion();
+    });
+
+  return (
+    <GestureDetector gesture={longPress} touchAction="pan-y">
+      <View>
+        <RowActionContext
+          value={{ label: t('history.deletion.action'), onActivate: onRequestDeletion }}
+        >
+          <SessionRow
+            session={session}
+            title={t('history.sessionTitle', {
+              sport: t(`sports.${session.sport}`),
+              minutes: getActiveMinutes(session),
+            })}
+            subtitle={t(`history.sessionSubtitle.${session.status}`, {
+              date: formatDay(session.localDate),
+              points: session.points,
+            })}
+            onPress={onOpen}
+          />
+        </RowActionContext>
+        {restReason && (
+          <Tag
+            icon="sleep"
+            label={t(`history.restMark.${restReason}`)}
+            fill="accentMuted"
+            color="accentText"
+            className="mb-2.5 self-start"
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
