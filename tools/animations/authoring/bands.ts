@@ -22,8 +22,10 @@ const BACK_ROUTE: Point[] = [
   [0.045, 0.27, -0.103],
 ];
 const HIP_ROUTE: Point[] = [
-  [0.16, 0.02, 0.05],
-  [0.09, 0.02, 0.098],
+  [0.164, 0.07, 0.02],
+  [0.14, 0.07, 0.066],
+  [0.095, 0.07, 0.101],
+  [0.035, 0.07, 0.12],
 ];
 
 function transformRoute(space: Transform, route: Point[], side: BodySide): Vector3[] {
