@@ -1,5 +1,5 @@
 import { getCurrentStep, isRunning, type PlayerState } from './playerState';
-import { getRemainingSec, getSidePhase, isFinalCountdown } from './stepTiming';
+import { getCurrentSide, getRemainingSec, isFinalCountdown } from './stepTiming';
 
 export type PlayerCue = 'countdown' | 'start' | 'switch-sides' | 'rest' | 'finish';
 
@@ -14,7 +14,7 @@ export function selectCue(previous: PlayerState, next: PlayerState): PlayerCue |
   if (next.stepStartCount !== previous.stepStartCount) {
     return getCurrentStep(next).kind === 'work' ? 'start' : 'rest';
   }
-  if (getSidePhase(previous) === 'first' && getSidePhase(next) !== 'first') {
+  if (getCurrentSide(previous) === 'first' && getCurrentSide(next) === 'second') {
     return 'switch-sides';
   }
   const isNewSecond = getRemainingSec(next) !== getRemainingSec(previous);

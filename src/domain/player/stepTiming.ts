@@ -6,9 +6,6 @@ const FINAL_COUNTDOWN_SEC = 3;
 const SIDE_SWITCH_DURATION_MS = 4000;
 const COACHING_CUE_DURATION_MS = 5000;
 
-/** `switching` is the start of the second side, while the athlete is told to change. */
-export type SidePhase = 'first' | 'switching' | 'second';
-
 /** Pass `nowMs` to extrapolate between two ticks. */
 export function getRemainingMs(state: PlayerState, nowMs = state.measuredAtMs): number {
   const unmeasuredMs = isRunning(state) ? Math.max(0, nowMs - state.measuredAtMs) : 0;
@@ -29,17 +26,21 @@ export function getNextTickDelayMs({ progress }: PlayerState): number {
   return TICK_INTERVAL_MS - (progress.stepElapsedMs % TICK_INTERVAL_MS);
 }
 
+function getMsSinceHalfTime(state: PlayerState): number {
+  return state.progress.stepElapsedMs - getCurrentStep(state).durationMs / 2;
+}
+
 /** Returns undefined for a step without a side switch. */
-export function getSidePhase(state: PlayerState): SidePhase | undefined {
-  const { hasSideSwitch, durationMs } = getCurrentStep(state);
-  if (!hasSideSwitch) {
+export function getCurrentSide(state: PlayerState): 'first' | 'second' | undefined {
+  if (!getCurrentStep(state).hasSideSwitch) {
     return undefined;
   }
-  const msSinceHalfTime = state.progress.stepElapsedMs - durationMs / 2;
-  if (msSinceHalfTime < 0) {
-    return 'first';
-  }
-  return msSinceHalfTime < SIDE_SWITCH_DURATION_MS ? 'switching' : 'second';
+  return getMsSinceHalfTime(state) < 0 ? 'first' : 'second';
+}
+
+/** True at the start of the second side, while the athlete is told to change. */
+export function isSwitchingSides(state: PlayerState): boolean {
+  return getCurrentSide(state) === 'second' && getMsSinceHalfTime(state) < SIDE_SWITCH_DURATION_MS;
 }
 
 export function getCoachingCueIndex({ progress }: PlayerState, cueCount: number): number {
