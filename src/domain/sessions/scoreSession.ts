@@ -1,6 +1,7 @@
 import type { LocalDate } from '@/domain/calendar/localDate';
 import { calculateSessionPoints } from '@/domain/points/calculateSessionPoints';
 import { calculateStreak } from '@/domain/streaks/calculateStreak';
+import { countCompletedSlots } from './countCompletedSlots';
 import { isQualifying } from './qualification';
 import type { ScoredSession, SessionDraft } from './session';
 
@@ -10,7 +11,7 @@ export function scoreSession(
   qualifyingDates: readonly LocalDate[],
 ): ScoredSession {
   const totalItems = draft.slots.length;
-  const completedItems = draft.slots.filter((slot) => slot.isCompleted).length;
+  const completedItems = countCompletedSlots(draft.slots);
   const streakDates = isQualifying({ completedItems, totalItems })
     ? [...qualifyingDates, draft.localDate]
     : qualifyingDates;

@@ -42,7 +42,7 @@ export const history = {
   deletion: {
     action: 'Delete workout',
     title: 'Delete workout?',
-    body: '{{sport}} · {{minutes, number}} min on {{date}}.\nYour points and streak will update. You keep your badges.',
+    body: '{{sport}} · {{minutes, number}} min on {{date}}.\nYour points and streak will update.\nYou keep your badges.',
     cancel: 'Keep it',
     confirm: 'Delete',
   },

@@ -1,0 +1,42 @@
+import './global.css';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppContent } from './AppContent';
+import { i18n } from './i18n/i18n';
+import { CrashScreen } from './screens/crash/CrashScreen';
+import type { Services } from './services/services';
+import { FONTS } from './ui/theme/fonts';
+
+type AppProps = { services: Services };
+
+/** The entry point provides the safe-area insets and passes the services. */
+export function App({ services }: AppProps): ReactElement | null {
+  const [hasFonts, fontError] = useFonts(FONTS);
+  const isReady = hasFonts || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) {
+      hideSplashScreen();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="auto" />
+      <I18nextProvider i18n={i18n}>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <AppContent services={services} />
+        </ErrorBoundary>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+import type { Runtime } from '@/application/createRuntime';
+
+export const RuntimeContext = createContext<Runtime | undefined>(undefined);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime was called outside RuntimeContext');
+  }
+  return runtime;
+}

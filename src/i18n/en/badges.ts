@@ -1,0 +1,43 @@
+export const badges = {
+  categories: {
+    streak: 'Streak',
+    variety: 'Variety',
+    intensity: 'Intensity',
+    consistency: 'Consistency',
+  },
+  tiers: {
+    bronze: 'Bronze',
+    silver: 'Silver',
+    gold: 'Gold',
+  },
+  title: 'Badges',
+  ofTotal: 'of {{total}}',
+  totalLabel: '{{earned}} of {{total}} badges earned',
+  categoryCount: '{{earned}} of {{total}}',
+  fraction: '{{progress}}/{{threshold}}',
+  earnedLabel: '{{title}}, earned {{date}}',
+  lockedLabel: '{{title}}, locked. {{rule}}. {{progress}} of {{threshold}}',
+  featured: {
+    first: 'Your first badge',
+    almost: 'Almost yours',
+    remaining: 'Still to collect',
+    label: '{{overline}}: {{title}}. {{rule}}. {{progress}} of {{threshold}}',
+  },
+  complete: {
+    overline: 'Full collection',
+    title: 'You got all {{total}}',
+    body: 'Every badge is yours to keep.',
+  },
+  sheet: {
+    overline: '{{category}} · {{tier}}',
+    rule: '{{rule}}.',
+    earned: 'Earned {{date}}',
+    progress: 'Your progress',
+    progressNote: 'A workout counts when you do at least half of it.',
+    personalBest: 'Your best so far',
+    personalBestNote: 'No rush. This badge will wait for you.',
+    progressLabel: '{{label}}: {{progress}} of {{threshold}}',
+    pickWorkout: 'Pick a workout',
+    dismiss: 'Got it',
+  },
+} as const;

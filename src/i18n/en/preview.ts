@@ -1,0 +1,20 @@
+export const preview = {
+  title: 'Your workout',
+  minutes: 'minutes',
+  moves: 'moves',
+  rounds_one: 'round',
+  rounds_other: 'rounds',
+  basePoints: 'base points',
+  plyoTitle: 'Plyo · jumps',
+  repeatedMoves: '{{moves}} × {{rounds}} rounds',
+  regenerate: 'Regenerate',
+  start: 'Start',
+  swap: {
+    action: 'Swap',
+    title: 'Swap {{name}}',
+    subtitle: '{{block}} moves that fit your age and gear',
+    empty: 'Every move that fits here is already in your workout. Regenerate for a new mix.',
+    done: '{{name}} is in',
+    undo: 'Undo',
+  },
+} as const;
