@@ -1,0 +1,3 @@
+import { runExpo } from '../tools/runExpo';
+
+runExpo(['export', '--platform', 'web', '--output-dir', '../dist/preview', './dev']);

@@ -1,0 +1,8 @@
+/* A phone has no scroll bars that take up width, and no resize handle on a text field. */
+* {
+  scrollbar-width: none;
+}
+
+#root textarea {
+  resize: none;
+}
