@@ -17,6 +17,7 @@ export const SAMPLE_NAMES = [
   'profile',
   'streak',
   'history',
+  'small',
   'large',
   'interrupted',
   'unrated',
@@ -32,9 +33,16 @@ const DURATION_CYCLE: DurationMin[] = [20, 15, 30, 20, 15, 20, 30];
 const SPORT_CYCLE: Sport[] = ['soccer', 'soccer', 'soccer', 'basketball', 'soccer'];
 const EFFORT_CYCLE: Effort[] = [3, 2, 4, 3, 3, 5, 2, 4];
 
+/** Scoring against the whole log would make a large sample quadratic. */
+const RECENT_SESSION_COUNT = 60;
+
 const STREAK_DAYS_AGO = [3, 2, 1];
 const HISTORY_DAYS_AGO = [51, 48, 45, 43, 38, 36, 33, 31, 29, 26, 22, 17, 15, 12, 10, 8, 5, 2, 1];
-const LARGE_DAYS_AGO = Array.from({ length: 3650 }, (_, index) => 3650 - index);
+
+/** Returns the offsets of one workout a day, up to yesterday. */
+export function listDailyOffsets(sessionCount: number): number[] {
+  return Array.from({ length: sessionCount }, (_, index) => sessionCount - index);
+}
 
 /** Plays one workout on each of `daysAgoList`, in order, through the app's own rules. */
 export function createSampleLog(daysAgoList: number[], now: Date): TrainingLog {
@@ -51,7 +59,8 @@ export function createSampleLog(daysAgoList: number[], now: Date): TrainingLog {
       completedItems: index % 8 === 7 ? 9 : Infinity,
     });
     const draft = toSessionDraft(activeWorkout);
-    const outcome = calculateSessionOutcome({ draft, log, rules: REWARD_RULES });
+    const recentLog = { ...log, sessions: log.sessions.slice(-RECENT_SESSION_COUNT) };
+    const outcome = calculateSessionOutcome({ draft, log: recentLog, rules: REWARD_RULES });
     const effort = EFFORT_CYCLE[index % EFFORT_CYCLE.length] ?? 3;
     const note = index % 3 === 0 ? 'The last round was tough!' : undefined;
     return addSessionToLog(log, outcome, { effort, note });
@@ -88,7 +97,9 @@ export function createSampleData(sample: SampleName, now: Date): Partial<Athlete
     case 'history':
       return createAthlete(HISTORY_DAYS_AGO);
     case 'large':
-      return createAthlete(LARGE_DAYS_AGO);
+      return createAthlete(listDailyOffsets(3650));
+    case 'small':
+      return createAthlete(listDailyOffsets(10));
     case 'interrupted':
       return { ...createAthlete(HISTORY_DAYS_AGO), ...createActive(7, false) };
     case 'unrated':

@@ -60,6 +60,7 @@
           <option value="profile">A profile, no workouts</option>
           <option value="streak">A 3-day streak</option>
           <option value="history">8 weeks of history</option>
+          <option value="small">10 workouts</option>
           <option value="large">3,650 workouts (not kept)</option>
           <option value="interrupted">An interrupted workout</option>
           <option value="unrated">A finished workout, not rated</option>
