@@ -20,10 +20,10 @@ export const history = {
   },
   thisWeek: 'This week',
   lastWeek: 'Last week',
-  sessionTitle: '{{sport}} · {{minutes, number}} min',
+  sessionTitle: '{{sport}} · {{minutes, number}}\u00a0min',
   sessionSubtitle: {
-    completed: '{{date}} · +{{points, number}} pts',
-    partial: '{{date}} · Partial · +{{points, number}} pts',
+    completed: '{{date}} · +{{points, number}}\u00a0pts',
+    partial: '{{date}} · Partial · +{{points, number}}\u00a0pts',
   },
   restAdvice: {
     consecutiveDays: 'Your athlete has trained three or more days in a row.',
@@ -42,7 +42,7 @@ export const history = {
   deletion: {
     action: 'Delete workout',
     title: 'Delete workout?',
-    body: '{{sport}} · {{minutes, number}} min on {{date}}.\nYour points and streak will update.\nYou keep your badges.',
+    body: '{{sport}} · {{minutes, number}} min on {{date}}. Your points and streak will update. You keep your badges.',
     cancel: 'Keep it',
     confirm: 'Delete',
   },

@@ -23,7 +23,7 @@ export const settings = {
   version: 'Version {{version}}',
   unsavedChanges: {
     title: 'Save changes?',
-    body: 'You changed something that isn’t saved yet.',
+    body: 'Your changes aren’t saved yet.',
     save: 'Save changes',
     discard: 'Discard changes',
     cancel: 'Keep editing',
@@ -31,11 +31,12 @@ export const settings = {
   erase: {
     action: 'Erase all data',
     firstTitle: 'Erase all data?',
-    firstBody: 'This removes your profile, {{workouts}}, {{badges}} and {{points, number}} points.',
-    workouts_one: '{{count, number}} workout',
-    workouts_other: '{{count, number}} workouts',
-    badges_one: '{{count}} badge',
-    badges_other: '{{count}} badges',
+    firstBody:
+      'This removes your profile, {{workouts}}, {{badges}} and {{points, number}}\u00a0points.',
+    workouts_one: '{{count, number}}\u00a0workout',
+    workouts_other: '{{count, number}}\u00a0workouts',
+    badges_one: '{{count}}\u00a0badge',
+    badges_other: '{{count}}\u00a0badges',
     keep: 'Keep my data',
     finalTitle: 'Really erase?',
     finalBody: 'There’s no backup and no undo. Jumpset will start over.',

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { DeleteSessionDialog } from '@/components/DeleteSessionDialog';
@@ -33,15 +33,28 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
   // The selection outlives `isDialogOpen`, so the dialog keeps its text while it fades out.
   const [selectedSession, setSelectedSession] = useState<Session>();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  // The release that ends a long press must not open the detail. A ref keeps the row callbacks
+  // stable, so opening the dialog does not render the rows again.
+  const isRowPressIgnored = useRef(false);
 
   const openSession = useCallback(
-    (session: Session) => navigation.navigate('SessionDetail', { sessionId: session.id }),
+    (session: Session) => {
+      if (!isRowPressIgnored.current) {
+        navigation.navigate('SessionDetail', { sessionId: session.id });
+      }
+    },
     [navigation],
   );
   const requestDeletion = useCallback((session: Session) => {
+    isRowPressIgnored.current = true;
     setSelectedSession(session);
     setIsDialogOpen(true);
   }, []);
+
+  function closeDialog(): void {
+    isRowPressIgnored.current = false;
+    setIsDialogOpen(false);
+  }
 
   return (
     <TabScreen isScrollable={false}>
@@ -83,8 +96,8 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
         <DeleteSessionDialog
           session={selectedSession}
           isOpen={isDialogOpen}
-          onCancel={() => setIsDialogOpen(false)}
-          onDeleted={() => setIsDialogOpen(false)}
+          onCancel={closeDialog}
+          onDeleted={closeDialog}
         />
       )}
     </TabScreen>

@@ -2,7 +2,7 @@ import { buildProfile } from '@test/buildProfile';
 import { buildTrainingLog } from '@test/buildSession';
 import { DEFAULT_NOW, renderApp } from '@test/renderApp';
 import { advanceTime, press } from '@test/userActions';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -12,17 +12,18 @@ async function openChallenges(options?: Parameters<typeof renderApp>[0]) {
   return app;
 }
 
-function setDateInBackground({ setForeground }: App, date: Date) {
+async function setDateInBackground({ setForeground }: App, date: Date) {
   setForeground(false);
   jest.setSystemTime(date);
   setForeground(true);
+  await act(() => Promise.resolve());
 }
 
 it('acceptance check 12: the next Monday shows a new weekly challenge and the previous one as expired', async () => {
   const app = await openChallenges();
   expect(screen.getByLabelText(/^This week.*Train for 40 minutes in all/)).toBeOnTheScreen();
 
-  setDateInBackground(app, new Date(2027, 0, 18, 8));
+  await setDateInBackground(app, new Date(2027, 0, 18, 8));
 
   expect(screen.getByLabelText(/^This week.*Do 15 different moves/)).toBeOnTheScreen();
   expect(

@@ -22,9 +22,9 @@ it('draws a bar when every week has 0 minutes', () => {
 });
 
 it('moves the label above a bar that is too short for it', () => {
-  const [{ labelY, barHeight }] = listChartColumns([buildWeek(2), buildWeek(80)]);
+  const [column] = listChartColumns([buildWeek(2), buildWeek(80)]);
 
-  expect(labelY + LABEL_HEIGHT).toBe(PLOT_HEIGHT - barHeight);
+  expect(column.labelY + LABEL_HEIGHT).toBe(PLOT_HEIGHT - column.barHeight);
 });
 
 it('moves every label above its bar when one has three digits', () => {
@@ -34,9 +34,9 @@ it('moves every label above its bar when one has three digits', () => {
 });
 
 it.each([99, 100, 2000])('keeps the label of %i minutes below the lowest effort', (minutes) => {
-  const [{ labelY, effortY }] = listChartColumns([buildWeek(minutes, 1)]);
+  const [column] = listChartColumns([buildWeek(minutes, 1)]);
 
-  expect(effortY).toBeLessThan(labelY);
+  expect(column.effortY).toBeLessThan(column.labelY);
 });
 
 it('positions an effort independently of the other weeks', () => {

@@ -42,6 +42,26 @@ it('keeps the session when the confirmation is declined', async () => {
   expect(listRowLabels()).toHaveLength(2);
 });
 
+it('does not open the detail when a long press is released', async () => {
+  await openHistory({ log: buildTwoSessionLog() });
+  const row = screen.getByRole('button', { name: /Wed, Jan 13/ });
+
+  await longPressSession('session-1');
+  fireEvent.press(row);
+
+  expect(screen.queryByText('What you did')).toBeNull();
+});
+
+it('opens the detail on a tap after the confirmation is declined', async () => {
+  await openHistory({ log: buildTwoSessionLog() });
+  await longPressSession('session-1');
+  await press('Keep it');
+
+  await press(/Wed, Jan 13/);
+
+  expect(screen.getByText('What you did')).toBeOnTheScreen();
+});
+
 it('offers deletion as a screen reader action', async () => {
   await openHistory({ log: buildTwoSessionLog() });
   const row = screen.getByRole('button', { name: /Wed, Jan 13/ });

@@ -1,6 +1,6 @@
 import { renderApp } from '@test/renderApp';
 import { press } from '@test/userActions';
-import { act, screen } from '@testing-library/react-native';
+import { act, getDefaultNormalizer, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 export async function openHistory(options?: Parameters<typeof renderApp>[0]) {
@@ -19,7 +19,8 @@ export async function longPressSession(sessionId: string) {
 function listLabels(role: 'button' | 'img', name: RegExp) {
   return screen
     .queryAllByRole(role, { name })
-    .map((element) => String(element.props.accessibilityLabel ?? element.props['aria-label']));
+    .map((element) => String(element.props.accessibilityLabel ?? element.props['aria-label']))
+    .map(getDefaultNormalizer());
 }
 
 export function listRowLabels() {

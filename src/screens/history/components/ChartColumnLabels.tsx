@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -75,7 +76,12 @@ function ChartLabel({ top, ...textProps }: ChartLabelProps): ReactElement {
       className="absolute -right-2 -left-2 items-center justify-center"
       style={{ top, height: LABEL_HEIGHT }}
     >
-      <Text {...textProps} allowFontScaling={false} />
+      {/* The display font is padded on the right only, which would shift it off center. */}
+      <Text
+        {...textProps}
+        allowFontScaling={false}
+        className={clsx(textProps.variant === 'numeral' && 'pl-1')}
+      />
     </View>
   );
 }

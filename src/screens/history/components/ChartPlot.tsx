@@ -7,6 +7,8 @@ import { PLOT_HEIGHT, type ChartColumn } from './chartLayout';
 const BAR_WIDTH_IN_COLUMNS = 0.8;
 const BAR_RADIUS = 9;
 
+type BarGeometry = { x: string; y: number; width: string; height: number; rx: number };
+
 type ChartPlotProps = { columns: ChartColumn[] };
 
 /** The bars and the effort line. Horizontal lengths are percentages, so any width fits. */
@@ -22,17 +24,23 @@ export function ChartPlot({ columns }: ChartPlotProps): ReactElement {
     return toPercentage(index + 0.5);
   }
 
+  function getBarGeometry(index: number, height: number): BarGeometry {
+    return {
+      x: toPercentage(index + (1 - BAR_WIDTH_IN_COLUMNS) / 2),
+      y: PLOT_HEIGHT - height,
+      width: toPercentage(BAR_WIDTH_IN_COLUMNS),
+      height,
+      rx: Math.min(BAR_RADIUS, height / 2),
+    };
+  }
+
   return (
     <View aria-hidden className="absolute inset-x-0 top-0">
       <Svg width="100%" height={PLOT_HEIGHT}>
         {columns.map(({ barHeight, isCurrent }, index) => (
           <Rect
             key={index}
-            x={toPercentage(index + (1 - BAR_WIDTH_IN_COLUMNS) / 2)}
-            y={PLOT_HEIGHT - barHeight}
-            width={toPercentage(BAR_WIDTH_IN_COLUMNS)}
-            height={barHeight}
-            rx={Math.min(BAR_RADIUS, barHeight / 2)}
+            {...getBarGeometry(index, barHeight)}
             fill={isCurrent ? colors.accent : colors.chartBar}
           />
         ))}

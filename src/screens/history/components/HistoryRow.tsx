@@ -18,7 +18,6 @@ export function HistoryRow({ entry, onOpen, onRequestDeletion }: HistoryRowProps
   const { formatDay } = useDateFormat();
   const { session, restReason } = entry;
 
-  // Activation cancels React Native's touch, so the row does not also call `onOpen` on release.
   const longPress = Gesture.LongPress()
     .runOnJS(true)
     .withTestId(`long-press-${session.id}`)

@@ -7,8 +7,9 @@ import { Card } from '@/ui/Card';
 import { Stat } from '@/ui/Stat';
 
 /** Four totals fit in one row from this window width, divided by the font scale. */
-const SINGLE_ROW_MIN_WIDTH = 350;
+const SINGLE_ROW_MIN_WIDTH = 310;
 const SINGLE_ROW_MAX_POINTS = 99_999;
+const LARGE_NUMBERS_MIN_WIDTH = 360;
 
 export function HistoryTotals(): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function HistoryTotals(): ReactElement {
   const { sessionCount, totalMinutes, totalPoints, bestStreak } = useStats();
   const isSingleRow =
     width / fontScale >= SINGLE_ROW_MIN_WIDTH && totalPoints <= SINGLE_ROW_MAX_POINTS;
+  const variant = width >= LARGE_NUMBERS_MIN_WIDTH ? 'sheetTitle' : 'section';
   const totals = [
     { value: sessionCount, label: t('history.totals.workouts', { count: sessionCount }) },
     { value: totalMinutes, label: t('history.totals.minutes', { count: totalMinutes }) },
@@ -27,7 +29,7 @@ export function HistoryTotals(): ReactElement {
     <Card isPadded={false} className="flex-row flex-wrap justify-between gap-y-2 px-4.5 py-3">
       {totals.map(({ value, label }) => (
         <View key={label} className={clsx(!isSingleRow && 'min-w-1/2')}>
-          <Stat value={t('history.totals.value', { value })} label={label} variant="sheetTitle" />
+          <Stat value={t('history.totals.value', { value })} label={label} variant={variant} />
         </View>
       ))}
     </Card>
