@@ -38,6 +38,8 @@ type ButtonProps = {
   isDisabled?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
+  /** Limits the label's growth, for a button in a panel of fixed width. */
+  maxFontSizeMultiplier?: number;
   className?: string;
 };
 
@@ -49,6 +51,7 @@ export function Button({
   icon,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   className,
 }: ButtonProps): ReactElement {
   const appearance = isDisabled ? 'disabled' : variant;
@@ -71,7 +74,12 @@ export function Button({
       style={fill ? { backgroundColor: color } : { borderColor: color, borderWidth: 2 }}
     >
       {icon && <Icon name={icon} size={SIZES[size].iconSize} color={content} />}
-      <Text variant={SIZES[size].textVariant} color={content} className="shrink text-center">
+      <Text
+        variant={SIZES[size].textVariant}
+        color={content}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

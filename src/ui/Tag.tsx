@@ -7,9 +7,23 @@ import type { IconName } from './icons/iconName';
 import { Text } from './Text';
 import { useColor, type Color } from './theme/useColor';
 
-type TagProps = { label: string; icon?: IconName; fill?: Color; color?: Color; className?: string };
+type TagProps = {
+  label: string;
+  icon?: IconName;
+  fill?: Color;
+  color?: Color;
+  maxFontSizeMultiplier?: number;
+  className?: string;
+};
 
-export function Tag({ label, icon, fill = 'control', color, className }: TagProps): ReactElement {
+export function Tag({
+  label,
+  icon,
+  fill = 'control',
+  color,
+  maxFontSizeMultiplier,
+  className,
+}: TagProps): ReactElement {
   return (
     <View
       className={clsx(
@@ -19,7 +33,12 @@ export function Tag({ label, icon, fill = 'control', color, className }: TagProp
       style={{ backgroundColor: useColor(fill) }}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color} className="shrink">
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

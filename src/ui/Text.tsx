@@ -18,13 +18,14 @@ export function Text({
   variant = 'body',
   color = 'primary',
   shrinksToFit = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps): ReactElement {
   const typeStyle = TYPE_SCALE[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={typeStyle.maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? typeStyle.maxFontSizeMultiplier}
       {...(shrinksToFit && SHRINK_PROPS)}
       {...textProps}
       style={[typeStyle.style, { color: useColor(color) }, style]}
