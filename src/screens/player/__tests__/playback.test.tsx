@@ -115,12 +115,21 @@ describe('steps', () => {
 
   it('says "Switch sides" at half time', async () => {
     await renderDeadlift();
-    expect(screen.getByText('First side 8 reps')).toBeOnTheScreen();
 
-    await advanceTime(22_500);
+    await fastForward(22_500);
 
     expect(screen.getByLabelText('Switch sides')).toBeOnTheScreen();
-    expect(screen.getByText('Second side 8 reps')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['First side 8 reps', 22_000],
+    ['Second side 8 reps', 27_000],
+  ])('shows "%s" after %i ms of a per-side exercise', async (label, elapsedMs) => {
+    await renderDeadlift();
+
+    await fastForward(elapsedMs);
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
   });
 
   it('announces each step and side switch once', async () => {

@@ -37,6 +37,7 @@ export function CameraPanel(): ReactElement {
           label={t('player.mirror.privacy')}
           icon="shield-check"
           fill="ink"
+          maxFontSizeMultiplier={1.3}
           color="textOnInverse"
           className="self-start"
         />

@@ -23,6 +23,7 @@ export function GearButton({ step, className }: GearButtonProps): ReactElement |
       })}
       variant="tonal"
       size="compact"
+      maxFontSizeMultiplier={1.3}
       className={`self-start ${className}`}
       onPress={() => dispatch({ type: 'set-gear', gear: isDropped ? plannedGear : 'bodyweight' })}
     />
