@@ -46,7 +46,7 @@ export const player = {
   },
   endDialog: {
     title: 'End workout?',
-    empty: 'You haven’t finished a move yet. Discard it, and it stays out of your history.',
+    empty: 'You haven’t finished a move yet. A discarded workout stays out of History.',
     partial_one: 'We’ll save the move you did.',
     partial_other: 'We’ll save the {{count}} moves you did.',
     qualifying:
