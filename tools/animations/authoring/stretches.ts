@@ -1,0 +1,15 @@
+import type { Keyframe } from '../rig/clip';
+import { appendReverse } from './appendReverse';
+import type { Motion } from './keyframes';
+
+export type Stretch = {
+  /** The keys that lead into the stretch, starting at time 0. */
+  entry: readonly Keyframe[];
+  holdSec: number;
+};
+
+/** Enters a stretch, holds it and leaves it in reverse. */
+export function createStretch({ entry, holdSec }: Stretch): Motion & { thumbnailTimeSec: number } {
+  const entrySec = Math.max(...entry.map(([timeSec]) => timeSec));
+  return { ...appendReverse(entry, 2 * entrySec + holdSec), thumbnailTimeSec: entrySec };
+}
