@@ -16,8 +16,10 @@ export type OpenAppOptions = {
 
 export type OpenedApp = {
   page: Page;
-  /** Console errors and warnings, uncaught exceptions, and requests to any other origin. */
+  /** Console errors and warnings, and uncaught exceptions. */
   problems: string[];
+  /** The URLs requested from any other origin. Each request is blocked. */
+  externalRequests: string[];
 };
 
 const DEFAULT_PARAMETERS = { date: '2027-01-14T16:30', seed: '7' };
@@ -33,6 +35,7 @@ export async function openApp(
     ...pageOptions,
   });
   const problems: string[] = [];
+  const externalRequests: string[] = [];
 
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => {
@@ -43,7 +46,7 @@ export async function openApp(
   await page.route(
     (url) => url.origin !== new URL(appUrl).origin,
     (route) => {
-      problems.push(`Request to ${route.request().url()}`);
+      externalRequests.push(route.request().url());
       return route.abort();
     },
   );
@@ -57,5 +60,5 @@ export async function openApp(
     ...parameters,
   });
   await page.goto(`${appUrl}?${query.toString()}`, { timeout: 180_000 });
-  return { page, problems };
+  return { page, problems, externalRequests };
 }

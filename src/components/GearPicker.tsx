@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getYoungestAge } from '@/domain/exercises/ageBands';
 import { AGE_BANDS, GEAR_IDS, type Gear } from '@/domain/exercises/exercise';
 import { getGearMinAgeBand } from '@/domain/exercises/getGearMinAgeBand';
 import { listEquipment } from '@/domain/profile/listEquipment';
@@ -34,7 +35,7 @@ export function GearPicker({ value, onChange }: GearPickerProps): ReactElement {
   function describeMinAge(gear: Gear): string | undefined {
     const ageBand = getGearMinAgeBand(exercises, gear);
     return ageBand && ageBand !== AGE_BANDS[0]
-      ? t('gearPicker.minAge', { age: parseInt(ageBand, 10) })
+      ? t('gearPicker.minAge', { age: getYoungestAge(ageBand) })
       : undefined;
   }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Session } from '@/domain/sessions/session';
 import { EffortFace } from '@/ui/art/EffortFace';
 import { IconTile } from '@/ui/IconTile';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, type RowAction } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { SPORT_ICONS } from './icons';
 
@@ -13,9 +13,16 @@ type SessionRowProps = {
   title: string;
   subtitle: string;
   onPress: () => void;
+  action?: RowAction;
 };
 
-export function SessionRow({ session, title, subtitle, onPress }: SessionRowProps): ReactElement {
+export function SessionRow({
+  session,
+  title,
+  subtitle,
+  onPress,
+  action,
+}: SessionRowProps): ReactElement {
   const { t } = useTranslation();
   const effortLabel = t(`efforts.${session.effort}`);
 
@@ -34,6 +41,7 @@ export function SessionRow({ session, title, subtitle, onPress }: SessionRowProp
         </View>
       }
       onPress={onPress}
+      action={action}
     />
   );
 }

@@ -1,13 +1,15 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
-import { RowActionContext } from './RowActionContext';
 import { Text } from './Text';
 import type { Color } from './theme/useColor';
 
 const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 py-2.5';
+
+/** A screen reader's equivalent of a gesture on the row, such as a long press. */
+export type RowAction = { label: string; onActivate: () => void };
 
 type ListRowProps = {
   title: string;
@@ -17,6 +19,7 @@ type ListRowProps = {
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
+  action?: RowAction;
   /** Replaces "title, subtitle" for screen readers when the row has `onPress`. */
   accessibilityLabel?: string;
 };
@@ -28,9 +31,9 @@ export function ListRow({
   leading,
   trailing,
   onPress,
+  action,
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
 }: ListRowProps): ReactElement {
-  const action = useContext(RowActionContext);
   const content = (
     <>
       {leading}

@@ -8,7 +8,7 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
 
-export const TAB_BAR_HEIGHT = 66;
+const TAB_BAR_HEIGHT = 66;
 
 /** The distance from the bottom of the window to the top of the tab bar. */
 export function useTabBarInset(): number {

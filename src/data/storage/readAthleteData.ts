@@ -1,5 +1,6 @@
 import type { GenericSchema } from 'valibot';
 import type { AthleteData } from '@/domain/athlete/athleteData';
+import { groupBy } from '@/domain/collections/groupBy';
 import { DEFAULT_PREFERENCES } from '@/domain/profile/profile';
 import type { KeyValueStorage } from '@/services/services';
 import { decodeRecord } from './recordCodec';
@@ -22,7 +23,7 @@ type ReadResult = {
 export function readAthleteData(
   storage: Pick<KeyValueStorage, 'getKeys' | 'getString'>,
 ): ReadResult {
-  const keysByKind = groupKeysByKind(storage.getKeys());
+  const keysByKind = groupBy(storage.getKeys(), getRecordKind);
   const unreadableKeys = new Set<string>();
 
   function readRecords<Data>(kind: RecordKind, schema: GenericSchema<Data>): Data[] {
@@ -52,15 +53,4 @@ export function readAthleteData(
 
   const keysOfUnknownKinds = [...keysByKind.values()].flat();
   return { data, unreadableKeys: new Set([...unreadableKeys, ...keysOfUnknownKinds]) };
-}
-
-function groupKeysByKind(keys: string[]): Map<string, string[]> {
-  const keysByKind = new Map<string, string[]>();
-  for (const key of keys) {
-    const kind = getRecordKind(key);
-    const group = keysByKind.get(kind) ?? [];
-    group.push(key);
-    keysByKind.set(kind, group);
-  }
-  return keysByKind;
 }

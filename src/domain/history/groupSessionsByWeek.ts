@@ -6,7 +6,7 @@ import { sumActiveMinutes } from '@/domain/sessions/sessionMinutes';
 import { sortOldestFirst } from '@/domain/sessions/sessionOrder';
 import type { TrainingLog } from '@/domain/sessions/trainingLog';
 import { getRestMarks, type RestReason } from '@/domain/streaks/restAdvice';
-import { groupBy } from './groupBy';
+import { groupBy } from '@/domain/collections/groupBy';
 
 export type HistoryEntry = {
   session: Session;

@@ -1,6 +1,7 @@
 import type { BlockType, Gear } from '@/domain/exercises/exercise';
+import { countCompletedSlots } from '@/domain/sessions/countCompletedSlots';
 import type { SessionSlot } from '@/domain/sessions/session';
-import { groupBy } from './groupBy';
+import { groupBy } from '@/domain/collections/groupBy';
 
 type SlotCounts = {
   completedCount: number;
@@ -21,7 +22,7 @@ export type BlockSummary = SlotCounts & {
 
 function countSlots(slots: readonly SessionSlot[]): SlotCounts {
   return {
-    completedCount: slots.filter((slot) => slot.isCompleted).length,
+    completedCount: countCompletedSlots(slots),
     plannedCount: slots.length,
   };
 }

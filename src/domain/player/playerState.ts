@@ -91,7 +91,3 @@ export function isRepStep({ kind, slot }: PlayerStep): boolean {
 export function isRunning({ isPaused, progress }: PlayerState): boolean {
   return !isPaused && !progress.hasEnded;
 }
-
-export function countCompletedSlots({ progress }: PlayerState): number {
-  return progress.slots.filter((slot) => slot.isCompleted).length;
-}

@@ -1,10 +1,5 @@
-import {
-  AGE_BANDS,
-  type AgeBand,
-  type BlockType,
-  type Exercise,
-  type Gear,
-} from '@/domain/exercises/exercise';
+import { meetsMinAge } from '@/domain/exercises/ageBands';
+import type { BlockType, Exercise, Gear } from '@/domain/exercises/exercise';
 import { listExerciseForms, type ExerciseForm } from '@/domain/exercises/exerciseForms';
 import { matchesSport } from '@/domain/exercises/matchesSport';
 import { calculateAmount } from './blockSizing';
@@ -28,10 +23,6 @@ export type Candidate = {
   gearOptions: Gear[];
   landingCount: number;
 };
-
-function meetsMinAge(ageBand: AgeBand, minAgeBand: AgeBand): boolean {
-  return AGE_BANDS.indexOf(ageBand) >= AGE_BANDS.indexOf(minAgeBand);
-}
 
 function isFormAllowed(form: ExerciseForm, { ageBand, gear }: WorkoutSetup): boolean {
   const isGearOwned = form.gear === 'bodyweight' || gear.includes(form.gear);

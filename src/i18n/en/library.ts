@@ -26,6 +26,7 @@ export const library = {
     action: 'Show all exercises',
   },
   detail: {
+    sides: { alternate: 'Left, then right', switch: 'Switch sides halfway' },
     slowMotion: 'Slow motion',
     minAge: 'Ages {{age}}+',
     ageNotice: 'This move is for ages {{age}} and up, so it stays out of your workouts for now.',

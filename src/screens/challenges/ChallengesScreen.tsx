@@ -1,22 +1,21 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { toLocalDate } from '@/domain/calendar/localDate';
 import { listPastChallenges } from '@/domain/challenges/listPastChallenges';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useProfile } from '@/hooks/useProfile';
-import type { StackScreenProps } from '@/navigation/routes';
 import { CardList } from '@/ui/CardList';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 import { CurrentChallengeCard } from './components/CurrentChallengeCard';
 import { PastChallengeRow } from './components/PastChallengeRow';
 
-export function ChallengesScreen({ navigation }: StackScreenProps<'Challenges'>): ReactElement {
+export function ChallengesScreen(): ReactElement {
   const { t } = useTranslation();
   const { rewardRules } = useCatalog();
   const startDate = toLocalDate(new Date(useProfile().createdAt));
@@ -28,15 +27,7 @@ export function ChallengesScreen({ navigation }: StackScreenProps<'Challenges'>)
   );
 
   return (
-    <Screen
-      gap={12}
-      header={
-        <NavigationBar
-          title={t('challenges.title')}
-          back={{ label: t('actions.back'), onPress: () => navigation.goBack() }}
-        />
-      }
-    >
+    <Screen gap={12} header={<ScreenHeader title={t('challenges.title')} />}>
       <CurrentChallengeCard period="daily" />
       <CurrentChallengeCard period="weekly" />
       <Text variant="caption" color="secondary" className="px-1 text-center">

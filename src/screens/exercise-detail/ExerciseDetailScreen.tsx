@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getYoungestAge, meetsMinAge } from '@/domain/exercises/ageBands';
 import { listExerciseForms } from '@/domain/exercises/exerciseForms';
 import { useExerciseForm } from '@/hooks/useExerciseForm';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useProfile } from '@/hooks/useProfile';
 import type { StackScreenProps } from '@/navigation/routes';
 import { Banner } from '@/ui/Banner';
@@ -21,15 +23,9 @@ export function ExerciseDetailScreen({
   const { t } = useTranslation();
   const form = useExerciseForm(route.params);
   const forms = listExerciseForms(form.exercise);
-  const minAge = parseInt(form.minAgeBand, 10);
-  const isUnderMinAge = parseInt(useProfile().ageBand, 10) < minAge;
-
-  function goBack(): void {
-    // A second tap during the transition would otherwise also pop the screen underneath.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
+  const minAge = getYoungestAge(form.minAgeBand);
+  const isUnderMinAge = !meetsMinAge(useProfile().ageBand, form.minAgeBand);
+  const goBack = useGoBack();
 
   return (
     <Screen surface="surface" gap={12}>

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoEquipmentSwitch } from '@/components/NoEquipmentSwitch';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { listEquipment } from '@/domain/profile/listEquipment';
 import { getBlockRoundCount } from '@/domain/workouts/listSlots';
 import { useStartWorkout } from '@/hooks/operationHooks';
@@ -8,7 +9,6 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { CardList } from '@/ui/CardList';
-import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen } from '@/ui/Screen';
 import { hideToast } from '@/ui/toast/showToast';
 import { BlockSection } from './components/BlockSection';
@@ -22,8 +22,10 @@ export function PreviewScreen({ navigation, route }: StackScreenProps<'Preview'>
   const editor = useWorkoutEditor(route.params.durationMin);
   const { plan, workout, swap } = editor;
 
+  // The Undo toast has no meaning on another screen.
+  useEffect(() => navigation.addListener('beforeRemove', hideToast), [navigation]);
+
   function start(): void {
-    hideToast();
     if (startWorkout(workout)) {
       navigation.replace('Player', { isResumed: false });
     }
@@ -31,12 +33,7 @@ export function PreviewScreen({ navigation, route }: StackScreenProps<'Preview'>
 
   return (
     <Screen
-      header={
-        <NavigationBar
-          title={t('preview.title')}
-          back={{ label: t('actions.back'), onPress: () => navigation.goBack() }}
-        />
-      }
+      header={<ScreenHeader title={t('preview.title')} />}
       hasFooterSurface
       footer={
         <ButtonRow>

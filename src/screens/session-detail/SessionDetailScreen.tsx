@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteSessionDialog } from '@/components/DeleteSessionDialog';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { summarizeBlocks } from '@/domain/history/summarizeBlocks';
 import { getSavedOutcome } from '@/domain/sessions/getSavedOutcome';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -8,7 +9,6 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import type { StackScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
-import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { BlockResultCard } from './components/BlockResultCard';
@@ -35,9 +35,8 @@ export function SessionDetailScreen({
   return (
     <Screen
       header={
-        <NavigationBar
+        <ScreenHeader
           title={formatDay(session.localDate)}
-          back={{ label: t('actions.back'), onPress: () => navigation.goBack() }}
           trailing={
             <IconButton
               icon="trash-can-outline"

@@ -1,13 +1,14 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { getSavedOutcome } from '@/domain/sessions/getSavedOutcome';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useServices } from '@/hooks/useServices';
 import type { StackScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
-import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/toast/showToast';
@@ -18,9 +19,10 @@ import { useShareImage, type ShareFailure } from './useShareImage';
 const CAPTURE_DELAY_MS = 450;
 const HORIZONTAL_MARGIN = 15;
 
-export function ShareScreen({ navigation, route }: StackScreenProps<'Share'>): ReactElement {
+export function ShareScreen({ route }: StackScreenProps<'Share'>): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const goBack = useGoBack();
   const log = useAppStore((state) => state.log);
   const outcome = getSavedOutcome(log, route.params.sessionId);
   const cardRef = useRef<View>(null);
@@ -36,9 +38,9 @@ export function ShareScreen({ navigation, route }: StackScreenProps<'Share'>): R
         message: t(`share.${failure}`),
         detail: t('share.failureDetail'),
       });
-      navigation.goBack();
+      goBack();
     },
-    [navigation, t],
+    [goBack, t],
   );
   const shareImage = useShareImage(cardRef, handleFailure);
 
@@ -46,12 +48,7 @@ export function ShareScreen({ navigation, route }: StackScreenProps<'Share'>): R
 
   return (
     <Screen
-      header={
-        <NavigationBar
-          title={t('share.title')}
-          back={{ icon: 'close', label: t('actions.close'), onPress: () => navigation.goBack() }}
-        />
-      }
+      header={<ScreenHeader title={t('share.title')} action="close" />}
       footer={
         <Button icon="tray-arrow-up" label={t('share.action')} onPress={() => void shareImage()} />
       }

@@ -2,7 +2,6 @@ import { buildActiveWorkout } from '@test/buildActiveWorkout';
 import fc from 'fast-check';
 import { EXERCISES } from '@/data/catalog/exerciseCatalog';
 import {
-  countCompletedSlots,
   createPlayerState,
   getCurrentStep,
   isRepStep,
@@ -11,6 +10,7 @@ import {
 } from '@/domain/player/playerState';
 import { shouldSaveProgress } from '@/domain/player/playerTransitions';
 import { getRemainingMs } from '@/domain/player/stepTiming';
+import { countCompletedSlots } from '@/domain/sessions/countCompletedSlots';
 import { dispatch, startPlayer } from './playerFixtures';
 
 const PARAMETERS = { seed: 5, numRuns: 200 };
@@ -89,7 +89,7 @@ describe('under random pause, skip, back, done, background and restart events', 
       fc.property(eventsArbitrary, (events) =>
         simulate(events).every(
           ({ state, finishedSlotIndexes }) =>
-            countCompletedSlots(state) === finishedSlotIndexes.length,
+            countCompletedSlots(state.progress.slots) === finishedSlotIndexes.length,
         ),
       ),
       PARAMETERS,

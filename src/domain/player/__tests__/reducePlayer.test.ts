@@ -1,11 +1,7 @@
 import { buildWorkout } from '@test/buildActiveWorkout';
-import {
-  countCompletedSlots,
-  getCurrentStep,
-  isRepStep,
-  type PlayerState,
-} from '@/domain/player/playerState';
+import { getCurrentStep, isRepStep, type PlayerState } from '@/domain/player/playerState';
 import { getRemainingMs } from '@/domain/player/stepTiming';
+import { countCompletedSlots } from '@/domain/sessions/countCompletedSlots';
 import { advanceBy, dispatch, playUntil, playUntilSlot, startPlayer } from './playerFixtures';
 
 describe('time', () => {
@@ -39,8 +35,8 @@ describe('Done and Skip', () => {
   it('completes a rep slot early on Done', () => {
     const state = playUntil(isRepStep);
 
-    expect(countCompletedSlots(dispatch(state, { type: 'done' }))).toBe(
-      countCompletedSlots(state) + 1,
+    expect(countCompletedSlots(dispatch(state, { type: 'done' }).progress.slots)).toBe(
+      countCompletedSlots(state.progress.slots) + 1,
     );
   });
 
@@ -53,7 +49,7 @@ describe('Done and Skip', () => {
   it('leaves a skipped slot incomplete', () => {
     const state = dispatch(playUntilSlot(0), { type: 'skip' }, 44_000);
 
-    expect(countCompletedSlots(state)).toBe(0);
+    expect(countCompletedSlots(state.progress.slots)).toBe(0);
   });
 
   it('ends the workout when the last slot is skipped', () => {
@@ -89,13 +85,13 @@ describe('Back', () => {
   it('counts a replayed slot once', () => {
     const state = advanceBy(dispatch(playUntilSlot(1), { type: 'back' }), 45_000);
 
-    expect(countCompletedSlots(state)).toBe(1);
+    expect(countCompletedSlots(state.progress.slots)).toBe(1);
   });
 
   it('keeps a completed slot whose replay is skipped', () => {
     const state = dispatch(dispatch(playUntilSlot(1), { type: 'back' }), { type: 'skip' });
 
-    expect(countCompletedSlots(state)).toBe(1);
+    expect(countCompletedSlots(state.progress.slots)).toBe(1);
   });
 });
 

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { buildTrainingLog, listDates } from '@test/buildSession';
 import { REWARD_RULES } from '@/data/catalog/rewardCatalog';
 import { getPeriodKey } from '@/domain/calendar/getPeriodKey';
-import { groupSessionsByWeek } from '@/domain/history/groupSessionsByWeek';
+import { calculateEarnedPoints } from '@/domain/points/rewardPoints';
 import { calculateStats } from '../calculateStats';
+import { getSavedOutcome } from '../getSavedOutcome';
 import { removeSessionFromLog } from '../logUpdates';
 import { isQualifying } from '../qualification';
 import { EMPTY_TRAINING_LOG, type TrainingLog } from '../trainingLog';
@@ -57,12 +58,12 @@ describe('after any saves, deletions and clock changes', () => {
     });
   });
 
-  it('has total points equal to the sum of the History entries', () => {
+  it('has total points equal to the sum of the session details', () => {
     assertForEveryLog((log) => {
-      const entries = groupSessionsByWeek(log, TODAY).flatMap((week) => week.entries);
+      const outcomes = log.sessions.flatMap(({ id }) => getSavedOutcome(log, id) ?? []);
 
       expect(calculateStats(log, TODAY).totalPoints).toBe(
-        entries.reduce((sum, entry) => sum + entry.earnedPoints, 0),
+        outcomes.reduce((sum, outcome) => sum + calculateEarnedPoints(outcome), 0),
       );
     });
   });

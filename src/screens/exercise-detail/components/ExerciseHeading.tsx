@@ -11,7 +11,7 @@ type ExerciseHeadingProps = { form: ExerciseForm; minAge: number };
 
 export function ExerciseHeading({ form, minAge }: ExerciseHeadingProps): ReactElement {
   const { t } = useTranslation();
-  const { blockType } = form.exercise;
+  const { blockType, sideMode } = form.exercise;
 
   return (
     <View className="gap-2 px-1 pt-0.5">
@@ -26,6 +26,9 @@ export function ExerciseHeading({ form, minAge }: ExerciseHeadingProps): ReactEl
           color="ink"
         />
         <Tag icon="account" label={t('library.detail.minAge', { age: minAge })} />
+        {sideMode !== 'none' && (
+          <Tag icon="swap-horizontal" label={t(`library.detail.sides.${sideMode}`)} />
+        )}
         {form.exercise.variants.length === 0 && (
           <Tag icon={GEAR_ICONS[form.gear]} label={t(`gear.${form.gear}`)} />
         )}

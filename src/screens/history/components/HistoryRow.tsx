@@ -7,7 +7,6 @@ import type { HistoryEntry } from '@/domain/history/groupSessionsByWeek';
 import { getActiveMinutes } from '@/domain/sessions/sessionMinutes';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useServices } from '@/hooks/useServices';
-import { RowActionContext } from '@/ui/RowActionContext';
 import { Tag } from '@/ui/Tag';
 
 type HistoryRowProps = { entry: HistoryEntry; onOpen: () => void; onRequestDeletion: () => void };
@@ -29,22 +28,20 @@ export function HistoryRow({ entry, onOpen, onRequestDeletion }: HistoryRowProps
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
       <View>
-        <RowActionContext
-          value={{ label: t('history.deletion.action'), onActivate: onRequestDeletion }}
-        >
-          <SessionRow
-            session={session}
-            title={t('history.sessionTitle', {
-              sport: t(`sports.${session.sport}`),
-              minutes: getActiveMinutes(session),
-            })}
-            subtitle={t(`history.sessionSubtitle.${session.status}`, {
-              date: formatDay(session.localDate),
-              points: session.points,
-            })}
-            onPress={onOpen}
-          />
-        </RowActionContext>
+        <SessionRow
+          session={session}
+          title={t('history.sessionTitle', {
+            sport: t(`sports.${session.sport}`),
+            minutes: getActiveMinutes(session),
+          })}
+          subtitle={t(`history.sessionSubtitle.${session.status}`, {
+            date: formatDay(session.localDate),
+            points: session.points,
+          })}
+          onPress={onOpen}
+          action={{ label: t('history.deletion.action'), onActivate: onRequestDeletion }}
+        />
+
         {restReason && (
           <Tag
             icon="sleep"

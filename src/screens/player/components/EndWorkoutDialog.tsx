@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countCompletedSlots } from '@/domain/player/playerState';
+import { countCompletedSlots } from '@/domain/sessions/countCompletedSlots';
 import { isQualifying } from '@/domain/sessions/qualification';
 import { usePlayerContext, usePlayerState } from '@/screens/player/PlayerContext';
 import { Button } from '@/ui/Button';
@@ -17,7 +17,7 @@ export function EndWorkoutDialog({
 }: EndWorkoutDialogProps): ReactElement {
   const { t } = useTranslation();
   const { dispatch } = usePlayerContext();
-  const completedItems = usePlayerState(countCompletedSlots);
+  const completedItems = usePlayerState((state) => countCompletedSlots(state.progress.slots));
   const totalItems = usePlayerState((state) => state.progress.slots.length);
   const isEmpty = completedItems === 0;
   const savedKey = isQualifying({ completedItems, totalItems }) ? 'qualifying' : 'partial';

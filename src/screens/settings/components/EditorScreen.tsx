@@ -2,10 +2,10 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { IconTile } from '@/ui/IconTile';
-import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen } from '@/ui/Screen';
 
 type EditorScreenProps = {
@@ -51,12 +51,7 @@ export function EditorScreen({
   return (
     <Screen
       gap={gap}
-      header={
-        <NavigationBar
-          title={title}
-          back={{ label: t('actions.back'), onPress: () => navigation.goBack() }}
-        />
-      }
+      header={<ScreenHeader title={title} />}
       footer={<Button label={t('actions.save')} onPress={saveAndLeave} />}
     >
       {children}
