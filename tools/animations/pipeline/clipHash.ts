@@ -11,9 +11,9 @@ import { getOutputPaths } from './paths';
 
 /** Hashes what is drawn rather than source text, so a refactoring re-renders nothing. */
 export function computeClipHash(clip: LoadedClip): string {
-  const { athlete, camera, mat, switchesSides } = clip;
+  const { athlete, camera, mat } = clip;
   const hash = createHash('sha256');
-  hash.update(serializeRounded([OUTPUT_SETTINGS, athlete, camera, mat, switchesSides]));
+  hash.update(serializeRounded([OUTPUT_SETTINGS, athlete, camera, mat]));
   for (const timeSec of [clip.thumbnailTimeSec, ...getFrameTimes(clip)]) {
     const skeleton = solveSkeleton(samplePose(clip, timeSec));
     const props = buildPropParts(skeleton, clip.prop).map((part) => [part.name, part.center]);

@@ -36,7 +36,6 @@ export const ANIMATION: ExerciseAnimation = {
           [0, { ...SOLES_TOGETHER, ...HANDS_ON_FEET, ...KNEES_UP }],
           [1.3, KNEES_OPEN],
         ],
-        holdSec: 1.4,
       }),
       mat: { minX: -0.5, maxX: 0.5, minZ: -0.22, maxZ: 0.56 },
       camera: { azimuth: -16, elevation: 18 },

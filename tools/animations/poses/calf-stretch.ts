@@ -30,8 +30,7 @@ export const ANIMATION: ExerciseAnimation = {
   athlete: 'curls',
   clips: {
     'calf-stretch': {
-      ...createStretch({ entry: ENTRY, holdSec: 0.9 }),
-      switchesSides: true,
+      ...createStretch({ entry: ENTRY }),
       camera: { azimuth: -70, elevation: 10 },
     },
   },

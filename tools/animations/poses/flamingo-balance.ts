@@ -24,7 +24,6 @@ const FLAMINGO: Clip = {
     end: { spine: [0, 0, -3], neck: [0, 0, 1], armLeft: [8, 64, 0, 12], armRight: [8, 72, 0, 12] },
     durationSec: 2.6,
   }),
-  switchesSides: true,
   thumbnailTimeSec: 0,
   camera: { azimuth: -42, elevation: 10 },
 };

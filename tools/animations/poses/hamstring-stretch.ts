@@ -25,9 +25,7 @@ function createLegStretch(start: Pose, end: Pose): Clip {
         [0, { ...RIGHT_LEG_STRAIGHT, ...start }],
         [1.1, end],
       ],
-      holdSec: 0.8,
     }),
-    switchesSides: true,
     mat: { ...MAT, minZ: -0.76, maxZ: 0.84 },
     camera: { azimuth: 68, elevation: 18 },
   };

@@ -32,7 +32,6 @@ export const ANIMATION: ExerciseAnimation = {
       durationSec: 2.1,
       thumbnailTimeSec: TOP_SEC,
       camera: { azimuth: -62, elevation: 10 },
-      switchesSides: true,
       keyframes: [
         [0, { ...SPLIT_STANCE, ...BACK_FOOT, footLeft: [0.08, 0, 0.118, 4, 0], grip: 0.8 }],
         [DRIVE_SEC, { ...SPLIT_STANCE, ...BACK_FOOT }],

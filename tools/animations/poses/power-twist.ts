@@ -46,7 +46,6 @@ function createTwist(arms: Pose): Clip {
     durationSec: 1.8,
     thumbnailTimeSec: TURNED_SEC,
     camera: { azimuth: 14, elevation: 12 },
-    switchesSides: true,
     keyframes: [
       [0, { ...CENTER, ...arms, foot: WIDE_FOOT, kneeOut: 10 }],
       [WIND_UP_SEC, { ...WIND_UP, foot: WIDE_FOOT }],

@@ -31,7 +31,6 @@ function createHinge({ constant, start, end }: Repetition): Clip {
       end: { ...HINGED, ...end },
       durationSec: DURATION_SEC,
     }),
-    switchesSides: true,
     thumbnailTimeSec: DURATION_SEC / 2,
     camera: { azimuth: -58, elevation: 14 },
   };

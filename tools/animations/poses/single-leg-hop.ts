@@ -35,7 +35,6 @@ export const ANIMATION: ExerciseAnimation = {
       durationSec: 2.2,
       thumbnailTimeSec: FREEZE_SEC,
       camera: { azimuth: -48, elevation: 10 },
-      switchesSides: true,
       flights: [[TAKE_OFF_SEC, LANDING_SEC]],
       keyframes: [
         [0, { ...ONE_LEG_STANCE, footLeft: getStanceFoot(0), ankleRight: 20 }],

@@ -53,7 +53,6 @@ function createChop(grasp: Grasp): Clip {
       durationSec: CHOP_SEC,
     }),
     prop: grasp.prop,
-    switchesSides: true,
     thumbnailTimeSec: CHOP_SEC / 2,
     camera: { azimuth: 6, elevation: 10 },
   };

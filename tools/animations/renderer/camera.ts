@@ -6,7 +6,7 @@ import { samplePose } from '../rig/samplePose';
 import { solveSkeleton } from '../rig/skeleton';
 import { DEGREE, transformPoint } from '../rig/transforms';
 
-export const CAMERA_DISTANCE = 6;
+const CAMERA_DISTANCE = 6;
 const FRAME_FILL_RATIO = 0.88;
 const FIT_PASS_COUNT = 3;
 /** The mat's rounded corners may come closer to the border than the athlete. */

@@ -1,9 +1,8 @@
 import { getFrameTimes, type Clip, type LoadedClip } from '../rig/clip';
 import { samplePose } from '../rig/samplePose';
 import { fitLoopCamera } from './camera';
-import { CHANNEL_COUNT, renderFrame, type Frame } from './renderFrame';
+import { renderFrame, type Frame } from './renderFrame';
 
-const DISSOLVE_FRAME_COUNT = 4;
 const KEY_PRECISION = 1e4;
 
 /** Serializes with rounded numbers, so that floating-point noise does not change the result. */
@@ -13,26 +12,8 @@ export function serializeRounded(value: unknown): string {
   );
 }
 
-export function getPoseKey(clip: Clip, timeSec: number): string {
+function getPoseKey(clip: Clip, timeSec: number): string {
   return serializeRounded(samplePose(clip, timeSec));
-}
-
-function mirrorFrame(frame: Frame, sizePx: number): Frame {
-  const mirrored = new Uint8ClampedArray(frame.length);
-  for (let pixel = 0; pixel < sizePx * sizePx; pixel++) {
-    const source = pixel + sizePx - 1 - 2 * (pixel % sizePx);
-    for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-      mirrored[pixel * CHANNEL_COUNT + channel] = frame[source * CHANNEL_COUNT + channel] ?? 0;
-    }
-  }
-  return mirrored;
-}
-
-function createDissolve(from: Frame, to: Frame): Frame[] {
-  return Array.from({ length: DISSOLVE_FRAME_COUNT }, (_, index) => {
-    const weight = (index + 1) / (DISSOLVE_FRAME_COUNT + 1);
-    return from.map((value, offset) => value * (1 - weight) + (to[offset] ?? 0) * weight);
-  });
 }
 
 /** Returns every frame of the video. Identical poses are rendered once. */
@@ -46,9 +27,5 @@ export function renderLoop(clip: LoadedClip, sizePx: number): Frame[] {
     return frame;
   };
 
-  const frames = getFrameTimes(clip).map(getFrame);
-  if (!clip.switchesSides) return frames;
-  const dissolve = createDissolve(getFrame(0), mirrorFrame(getFrame(0), sizePx));
-  const firstSide = [...frames, ...dissolve];
-  return [...firstSide, ...firstSide.map((frame) => mirrorFrame(frame, sizePx))];
+  return getFrameTimes(clip).map(getFrame);
 }

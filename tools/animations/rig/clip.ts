@@ -45,8 +45,6 @@ export type Clip = {
   flights?: readonly Flight[];
   prop?: Prop;
   mat?: Mat;
-  /** Appends the loop's mirror image after a short dissolve, at no rendering cost. */
-  switchesSides?: boolean;
   /** Returns channels that are computed instead of interpolated. */
   resolvePose?: (pose: SampledPose, timeSec: number) => Pose;
   /** Replaces default limits. State the reason in a comment. */
