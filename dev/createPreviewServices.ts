@@ -17,7 +17,12 @@ export function createPreviewServices(options: PreviewOptions): Services {
 
   return {
     appVersion: appConfig.expo.version,
-    openStorage: () => storage,
+    openStorage: () => {
+      if (options.sample === 'unopenable') {
+        throw new Error('Injected failure of openStorage');
+      }
+      return storage;
+    },
     clock,
     random: options.seed === undefined ? Math.random : createSeededRandom(options.seed),
     createId: randomUUID,

@@ -24,7 +24,9 @@ export const SAMPLE_NAMES = [
   'unrated-partial',
   'unrated-first',
   'unrated-short',
+  'all-badges',
   'damaged',
+  'unopenable',
 ] as const;
 export type SampleName = (typeof SAMPLE_NAMES)[number];
 
@@ -93,6 +95,7 @@ export function createSampleData(sample: SampleName, now: Date): Partial<Athlete
       return createAthlete([]);
     case 'streak':
     case 'damaged':
+    case 'unopenable':
       return createAthlete(STREAK_DAYS_AGO);
     case 'history':
       return createAthlete(HISTORY_DAYS_AGO);
@@ -100,6 +103,11 @@ export function createSampleData(sample: SampleName, now: Date): Partial<Athlete
       return createAthlete(listDailyOffsets(3650));
     case 'small':
       return createAthlete(listDailyOffsets(10));
+    case 'all-badges': {
+      const unlockedAt = now.toISOString();
+      const badges = REWARD_RULES.badges.map(({ id }) => ({ id, unlockedAt, sessionId: '' }));
+      return { ...createAthlete([]), log: { ...EMPTY_TRAINING_LOG, badges } };
+    }
     case 'interrupted':
       return { ...createAthlete(HISTORY_DAYS_AGO), ...createActive(7, false) };
     case 'unrated':

@@ -54,7 +54,8 @@ async function captureScene(
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${scene.name}.png` });
   await page.close();
 
-  for (const problem of new Set(problems)) {
+  const unexpectedProblems = problems.filter((problem) => !scene.expectedProblem?.test(problem));
+  for (const problem of new Set(unexpectedProblems)) {
     console.error(`${variant}/${scene.name}: ${problem}`);
     process.exitCode = 1;
   }

@@ -68,6 +68,8 @@
           <option value="unrated-first">A first 45-minute workout, not rated</option>
           <option value="unrated-short">A first 15-minute workout, not rated</option>
           <option value="damaged">A damaged record</option>
+          <option value="unopenable">Storage that does not open</option>
+          <option value="all-badges">All 25 badges</option>
         </select>
       </label>
       <label>Date and time <input name="date" type="datetime-local" /></label>

@@ -20,6 +20,7 @@ function createSheetScene(name: string, sample: string, badgeLabel: RegExp): Sce
 export const BADGES_SCENES: Scene[] = [
   { name: 'badges', parameters: { sample: 'history' }, prepare: openBadges },
   { name: 'badges-none', parameters: { sample: 'profile' }, prepare: openBadges },
+  { name: 'badges-all', parameters: { sample: 'all-badges' }, prepare: openBadges },
   {
     name: 'badges-scrolled',
     parameters: { sample: 'history' },

@@ -29,6 +29,7 @@ export const HOME_SCENES: Scene[] = [
     parameters: { sample: 'interrupted' },
     prepare: (page) => tap(page, '15 minutes'),
   },
+  { name: 'crash', parameters: { sample: 'unopenable' }, expectedProblem: /Injected failure/ },
   { name: 'home-unreadable-data', parameters: { sample: 'damaged' } },
   {
     name: 'home-long-nickname',

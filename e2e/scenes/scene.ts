@@ -4,6 +4,8 @@ import type { Page } from 'playwright-core';
 export type Scene = {
   name: string;
   parameters: Record<string, string>;
+  /** Matches the error that the scene provokes on purpose. */
+  expectedProblem?: RegExp;
   /** Drives the app from its launch to the state. */
   prepare?: (page: Page) => Promise<void>;
 };
