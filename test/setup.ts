@@ -6,6 +6,10 @@ jest.mock('uniwind', () => ({
 // Importing expo-video throws without its native module.
 jest.mock('expo-video', () => jest.requireActual<object>('./expoVideoFake'));
 
+// Hermes lacks these, so the app and its libraries must work without them.
+Reflect.deleteProperty(Intl, 'PluralRules');
+Reflect.deleteProperty(Intl, 'Segmenter');
+
 beforeEach(() => {
   jest.useFakeTimers();
 });
