@@ -35,8 +35,8 @@ const DURATION_CYCLE: DurationMin[] = [20, 15, 30, 20, 15, 20, 30];
 const SPORT_CYCLE: Sport[] = ['soccer', 'soccer', 'soccer', 'basketball', 'soccer'];
 const EFFORT_CYCLE: Effort[] = [3, 2, 4, 3, 3, 5, 2, 4];
 
-/** Scoring against the whole log would make a large sample quadratic. */
-const RECENT_SESSION_COUNT = 60;
+/** Enough for every badge. Scoring against the whole log would make a large sample quadratic. */
+const RECENT_SESSION_COUNT = 100;
 
 const STREAK_DAYS_AGO = [3, 2, 1];
 const HISTORY_DAYS_AGO = [51, 48, 45, 43, 38, 36, 33, 31, 29, 26, 22, 17, 15, 12, 10, 8, 5, 2, 1];

@@ -22,19 +22,19 @@ export function SafetyNotice(): ReactElement {
 
   return (
     <>
-      <HeroCard className="flex-row items-end gap-2">
-        <View className="flex-1 gap-1.5 p-1">
+      <HeroCard className="flex-row gap-2">
+        <View className="w-41 justify-end gap-1.5 py-1 pl-1">
           <Text variant="overline" color="accent">
             {t('safety.overline')}
           </Text>
-          <Text role="heading" variant="duration">
+          <Text role="heading" variant="duration" allowFontScaling={false}>
             {t('safety.title')}
           </Text>
           <Text variant="small" color="secondary">
             {t('safety.subtitle')}
           </Text>
         </View>
-        <ExerciseMedia form={jumpForm} className="aspect-square w-[46%] rounded-panel" />
+        <ExerciseMedia form={jumpForm} className="flex-1 rounded-panel" />
       </HeroCard>
       <Card className="gap-4">
         {NOTICES.map(({ key, icon }) => (

@@ -22,6 +22,26 @@ function diffRecord<Data>(kind: RecordKind, previous?: Data, next?: Data): Chang
   return [[createRecordKey(kind), next === undefined ? null : encodeRecord(next)]];
 }
 
+/** Removes the records that both arrays start or end with. An update leaves only a few others. */
+function trimSharedRecords<Data>(previous: Data[], next: Data[]): [Data[], Data[]] {
+  const maxCount = Math.min(previous.length, next.length);
+  let prefixCount = 0;
+  while (prefixCount < maxCount && previous[prefixCount] === next[prefixCount]) {
+    prefixCount += 1;
+  }
+  let suffixCount = 0;
+  while (
+    prefixCount + suffixCount < maxCount &&
+    previous.at(-1 - suffixCount) === next.at(-1 - suffixCount)
+  ) {
+    suffixCount += 1;
+  }
+  return [
+    previous.slice(prefixCount, previous.length - suffixCount),
+    next.slice(prefixCount, next.length - suffixCount),
+  ];
+}
+
 function diffCollection<Data extends { id: string }>(
   kind: RecordKind,
   previous: Data[],
@@ -30,9 +50,10 @@ function diffCollection<Data extends { id: string }>(
   if (previous === next) {
     return [];
   }
-  const unmatchedRecords = new Map(previous.map((record) => [record.id, record]));
+  const [previousRecords, nextRecords] = trimSharedRecords(previous, next);
+  const unmatchedRecords = new Map(previousRecords.map((record) => [record.id, record]));
   const changes: Change[] = [];
-  for (const record of next) {
+  for (const record of nextRecords) {
     if (unmatchedRecords.get(record.id) !== record) {
       changes.push([createRecordKey(kind, record.id), encodeRecord(record)]);
     }

@@ -37,7 +37,11 @@ export function PointsCard({ outcome }: PointsCardProps): ReactElement {
               {t('points.unit')}
             </Text>
           </View>
-          {isCompleted && <StaticConfetti width={88} height={84} pieceCount={5} />}
+          {isCompleted && (
+            <View className="flex-1 items-end overflow-hidden">
+              <StaticConfetti width={88} height={84} pieceCount={5} />
+            </View>
+          )}
         </View>
       </View>
       <Divider />
