@@ -20,6 +20,7 @@ export const challenges = {
     withProgress: '{{period}} · {{progress}} of {{target}}',
     completed: 'Completed',
     expired: 'Expired',
+    showEarlier: 'Show earlier',
     emptyTitle: 'Nothing here yet',
     emptyBody: 'A new challenge arrives every day, and a bigger one every Monday.',
   },

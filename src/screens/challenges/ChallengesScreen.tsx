@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { toLocalDate } from '@/domain/calendar/localDate';
@@ -6,6 +6,7 @@ import { listPastChallenges } from '@/domain/challenges/listPastChallenges';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useProfile } from '@/hooks/useProfile';
+import { Button } from '@/ui/Button';
 import { CardList } from '@/ui/CardList';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
@@ -15,12 +16,16 @@ import { Text } from '@/ui/Text';
 import { CurrentChallengeCard } from './components/CurrentChallengeCard';
 import { PastChallengeRow } from './components/PastChallengeRow';
 
+/** Two weeks of daily and weekly challenges. */
+const ROWS_PER_PAGE = 16;
+
 export function ChallengesScreen(): ReactElement {
   const { t } = useTranslation();
   const { rewardRules } = useCatalog();
   const startDate = toLocalDate(new Date(useProfile().createdAt));
   const log = useAppStore((state) => state.log);
   const today = useAppStore((state) => state.today);
+  const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
   const pastChallenges = useMemo(
     () => listPastChallenges({ log, rules: rewardRules, startDate, today }),
     [log, rewardRules, startDate, today],
@@ -35,7 +40,7 @@ export function ChallengesScreen(): ReactElement {
       </Text>
       <SectionHeader title={t('challenges.past.title')} detail={t('challenges.past.detail')} />
       <CardList>
-        {pastChallenges.map((challenge) => (
+        {pastChallenges.slice(0, rowCount).map((challenge) => (
           <PastChallengeRow key={challenge.id} challenge={challenge} />
         ))}
         {pastChallenges.length === 0 && (
@@ -46,6 +51,13 @@ export function ChallengesScreen(): ReactElement {
           />
         )}
       </CardList>
+      {rowCount < pastChallenges.length && (
+        <Button
+          variant="tonal"
+          label={t('challenges.past.showEarlier')}
+          onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
+        />
+      )}
     </Screen>
   );
 }

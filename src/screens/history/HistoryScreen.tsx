@@ -19,7 +19,7 @@ import { WeekSection } from './components/WeekSection';
 
 const CONTENT_MARGIN = 16;
 /** A list item is a whole week, so the list renders fewer items at a time than by default. */
-const WEEKS_PER_BATCH = 3;
+const WEEKS_PER_BATCH = 2;
 const WINDOW_SIZE_IN_SCREENS = 7;
 
 export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {

@@ -1,9 +1,10 @@
-import { useId, type ReactElement } from 'react';
-import { Text, useColorScheme, View } from 'react-native';
+import { memo, useContext, useId, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { IconGlyph } from '@/ui/icons/IconGlyph';
 import type { IconName } from '@/ui/icons/iconName';
+import { ThemeContext } from '@/ui/theme/ThemeContext';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 
 import { Graphic } from './Graphic';
@@ -34,7 +35,8 @@ type MedalProps = {
   size: number;
 };
 
-export function Medal({
+/** Memoized, because a medal has many shapes and its grid renders again after every save. */
+export const Medal = memo(function Medal({
   category,
   tier,
   icon,
@@ -43,7 +45,7 @@ export function Medal({
   size,
 }: MedalProps): ReactElement {
   const id = useId();
-  const lockedColors = LOCKED_MEDAL_COLORS[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const lockedColors = LOCKED_MEDAL_COLORS[useContext(ThemeContext)];
   const colors = isLocked ? lockedColors : getMedalColors(category, tier);
   const { rim, face, ribbons } = MEDAL_SHAPES[category];
   const hasLabel = label !== undefined && size >= MIN_LABELED_SIZE;
@@ -85,7 +87,7 @@ export function Medal({
       {hasLabel && <NumberPlate label={label} colors={colors} scale={size / 100} />}
     </View>
   );
-}
+});
 
 type NumberPlateProps = { label: string; colors: MedalColors; scale: number };
 

@@ -1,8 +1,8 @@
-import { useColorScheme } from 'react-native';
+import { useContext } from 'react';
 
 import { PALETTE, type ThemeColors } from './palette';
+import { ThemeContext } from './ThemeContext';
 
-/** The color tokens of the system's color scheme, for props that take no class name. */
 export function useThemeColors(): ThemeColors {
-  return useColorScheme() === 'dark' ? PALETTE.dark : PALETTE.light;
+  return PALETTE[useContext(ThemeContext)];
 }

@@ -107,3 +107,11 @@ it('has no past challenges on the athlete’s first day', async () => {
 
   expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
 });
+
+it('lists two more weeks on "Show earlier"', async () => {
+  await openChallenges();
+
+  await press('Show earlier');
+
+  expect(screen.getAllByLabelText(/, Expired$/)).toHaveLength(32);
+});

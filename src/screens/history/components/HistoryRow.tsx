@@ -1,28 +1,37 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SessionRow } from '@/components/SessionRow';
 import type { HistoryEntry } from '@/domain/history/groupSessionsByWeek';
+import type { Session } from '@/domain/sessions/session';
 import { getActiveMinutes } from '@/domain/sessions/sessionMinutes';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useServices } from '@/hooks/useServices';
 import { Tag } from '@/ui/Tag';
 
-type HistoryRowProps = { entry: HistoryEntry; onOpen: () => void; onRequestDeletion: () => void };
+type HistoryRowProps = HistoryEntry & {
+  onOpen: (session: Session) => void;
+  onRequestDeletion: (session: Session) => void;
+};
 
-export function HistoryRow({ entry, onOpen, onRequestDeletion }: HistoryRowProps): ReactElement {
+/** Memoized: a save or deletion rebuilds every week, but keeps the other sessions' identity. */
+export const HistoryRow = memo(function HistoryRow({
+  session,
+  restReason,
+  onOpen,
+  onRequestDeletion,
+}: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { formatDay } = useDateFormat();
-  const { session, restReason } = entry;
 
   const longPress = Gesture.LongPress()
     .runOnJS(true)
     .withTestId(`long-press-${session.id}`)
     .onStart(() => {
       haptics.playEffect('light');
-      onRequestDeletion();
+      onRequestDeletion(session);
     });
 
   return (
@@ -38,8 +47,11 @@ export function HistoryRow({ entry, onOpen, onRequestDeletion }: HistoryRowProps
             date: formatDay(session.localDate),
             points: session.points,
           })}
-          onPress={onOpen}
-          action={{ label: t('history.deletion.action'), onActivate: onRequestDeletion }}
+          onPress={() => onOpen(session)}
+          action={{
+            label: t('history.deletion.action'),
+            onActivate: () => onRequestDeletion(session),
+          }}
         />
 
         {restReason && (
@@ -54,4 +66,4 @@ export function HistoryRow({ entry, onOpen, onRequestDeletion }: HistoryRowProps
       </View>
     </GestureDetector>
   );
-}
+});

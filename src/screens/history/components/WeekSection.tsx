@@ -34,9 +34,9 @@ export const WeekSection = memo(function WeekSection({
         {week.entries.map((entry) => (
           <HistoryRow
             key={entry.session.id}
-            entry={entry}
-            onOpen={() => onOpen(entry.session)}
-            onRequestDeletion={() => onRequestDeletion(entry.session)}
+            {...entry}
+            onOpen={onOpen}
+            onRequestDeletion={onRequestDeletion}
           />
         ))}
       </CardList>

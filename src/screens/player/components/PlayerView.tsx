@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { ScrollView, useColorScheme } from 'react-native';
+import { useContext, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { getCurrentStep } from '@/domain/player/playerState';
 import { usePlayerState } from '@/screens/player/PlayerContext';
 import { Screen } from '@/ui/Screen';
+import { ThemeContext } from '@/ui/theme/ThemeContext';
 import { CameraNotice } from './CameraNotice';
 import { ExerciseView } from './ExerciseView';
 import { PlayerControls } from './PlayerControls';
@@ -18,7 +19,7 @@ export function PlayerView({ onEndPress }: PlayerViewProps): ReactElement {
   const mirrorStatus = usePlayerState((state) => state.mirrorStatus);
   const isMirrorOn = mirrorStatus === 'on';
   const hasNotice = mirrorStatus === 'denied' || mirrorStatus === 'failed';
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useContext(ThemeContext) === 'dark';
   const lightSurface = step.kind === 'work' ? 'surface' : 'accent';
 
   return (
