@@ -2,8 +2,8 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { BADGE_CATEGORIES } from '@/domain/badges/badge';
 import { listBadgeProgress, type BadgeProgress } from '@/domain/badges/badgeProgress';
-import { useAppStore } from '@/hooks/useAppStore';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useDeferredLog } from '@/hooks/useDeferredLog';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useTabBarInset } from '@/ui/TabBar';
 import { TabScreen } from '@/ui/TabScreen';
@@ -13,7 +13,7 @@ import { BadgesHeader } from './components/BadgesHeader';
 
 export function BadgesScreen({ navigation }: TabScreenProps<'Badges'>): ReactElement {
   const { rewardRules } = useCatalog();
-  const log = useAppStore((state) => state.log);
+  const log = useDeferredLog();
   const badges = useMemo(() => listBadgeProgress(log, rewardRules), [log, rewardRules]);
   const tabBarInset = useTabBarInset();
   // The selection outlives `isSheetOpen`, so the sheet keeps its content while it slides out.

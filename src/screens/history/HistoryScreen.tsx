@@ -6,6 +6,7 @@ import { UnreadableDataNotice } from '@/components/UnreadableDataNotice';
 import { groupSessionsByWeek } from '@/domain/history/groupSessionsByWeek';
 import type { Session } from '@/domain/sessions/session';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useDeferredLog } from '@/hooks/useDeferredLog';
 import type { TabScreenProps } from '@/navigation/routes';
 import { ScreenTitle } from '@/ui/ScreenTitle';
 import { useTabBarInset } from '@/ui/TabBar';
@@ -25,7 +26,7 @@ const WINDOW_SIZE_IN_SCREENS = 7;
 export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
   const tabBarInset = useTabBarInset();
-  const log = useAppStore((state) => state.log);
+  const log = useDeferredLog();
   const today = useAppStore((state) => state.today);
   const weeks = useMemo(() => groupSessionsByWeek(log, today), [log, today]);
   const hasSessions = weeks.length > 0;

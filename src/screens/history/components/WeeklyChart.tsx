@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { listWeeklyTotals } from '@/domain/history/listWeeklyTotals';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useDeferredLog } from '@/hooks/useDeferredLog';
 import { HeroCard } from '@/ui/HeroCard';
 import { Text } from '@/ui/Text';
 import { ChartColumnLabels } from './ChartColumnLabels';
@@ -15,7 +16,7 @@ const ALL_DATES_MIN_WIDTH = 360;
 export function WeeklyChart(): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const sessions = useAppStore((state) => state.log.sessions);
+  const { sessions } = useDeferredLog();
   const today = useAppStore((state) => state.today);
   const columns = useMemo(
     () => listChartColumns(listWeeklyTotals(sessions, today)),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
 import { BLOCK_COLORS } from '@/components/blockColors';
 import { BlockIcon } from '@/components/BlockIcon';
 import type { Block, WorkoutItem } from '@/domain/workouts/workout';
@@ -37,19 +37,21 @@ export function BlockSection({
         detail={rounds > 1 ? t('preview.repeatedMoves', { moves, rounds }) : moves}
         detailColor={BLOCK_COLORS[block.type].text}
       />
-      <CardList>
-        {block.items.map((item, itemIndex) => (
-          <Animated.View
-            key={`${item.exerciseId}/${item.gear}`}
-            entering={FadeIn.duration(FADE_DURATION_MS).delay(itemIndex * FADE_STAGGER_MS)}
-          >
-            <View className="-mr-1.5 -ml-1 flex-row items-center">
-              <ExerciseRow item={item} onPress={() => onOpenItem(item)} />
-              <SwapButton item={item} onPress={() => onSwapItem(item, itemIndex)} />
-            </View>
-          </Animated.View>
-        ))}
-      </CardList>
+      <LayoutAnimationConfig skipEntering>
+        <CardList>
+          {block.items.map((item, itemIndex) => (
+            <Animated.View
+              key={`${item.exerciseId}/${item.gear}`}
+              entering={FadeIn.duration(FADE_DURATION_MS).delay(itemIndex * FADE_STAGGER_MS)}
+            >
+              <View className="-mr-1.5 -ml-1 flex-row items-center">
+                <ExerciseRow item={item} onPress={() => onOpenItem(item)} />
+                <SwapButton item={item} onPress={() => onSwapItem(item, itemIndex)} />
+              </View>
+            </Animated.View>
+          ))}
+        </CardList>
+      </LayoutAnimationConfig>
     </View>
   );
 }
