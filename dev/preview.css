@@ -6,3 +6,8 @@
 #root textarea {
   resize: none;
 }
+
+/* The browser's view capture finds text baselines with an inline image, which Tailwind resets. */
+body > div > img {
+  display: inline;
+}

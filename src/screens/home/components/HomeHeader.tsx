@@ -8,6 +8,9 @@ import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
+/** A longer title would wrap beside the points at the large size. */
+const MAX_LARGE_TITLE_LENGTH = 14;
+
 export type Greeting = 'first' | 'ready' | 'trained' | 'resting';
 
 type HomeHeaderProps = { greeting: Greeting; totalPoints: number };
@@ -17,6 +20,9 @@ export function HomeHeader({ greeting, totalPoints }: HomeHeaderProps): ReactEle
   const { nickname } = useProfile();
   const today = useAppStore((state) => state.today);
   const greetingText = t(`home.greeting.${greeting}`);
+  const title = nickname
+    ? t('home.greeting.withName', { greeting: greetingText, nickname })
+    : greetingText;
 
   return (
     <View className="flex-row items-center gap-2 pl-1">
@@ -24,10 +30,11 @@ export function HomeHeader({ greeting, totalPoints }: HomeHeaderProps): ReactEle
         <Text variant="overline" color="secondary">
           {formatDate(today, 'headline')}
         </Text>
-        <Text role="heading" variant="sheetTitle">
-          {nickname
-            ? t('home.greeting.withName', { greeting: greetingText, nickname })
-            : greetingText}
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'sheetTitle'}
+        >
+          {title}
         </Text>
       </View>
       <Card

@@ -48,7 +48,11 @@ export function ShareCard({ outcome, ref }: ShareCardProps): ReactElement {
         <Logo wordmark={t('appName')} markColor="accent" />
         <View>
           <View className="flex-row items-baseline">
-            <CardText variant="shareDuration" color="accent">
+            <CardText
+              variant="shareDuration"
+              color="accent"
+              style={{ fontVariant: ['proportional-nums'] }}
+            >
               {minutes}
             </CardText>
             <CardText variant="heroTitle" color="accent">
