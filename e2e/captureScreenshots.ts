@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { launchChromium } from '../tools/launchChromium';
+import { listInaccessibleControls } from './listInaccessibleControls';
 import { openApp, type OpenAppOptions } from './openApp';
 import { BADGES_SCENES } from './scenes/badgesScenes';
 import { FINISH_SCENES } from './scenes/finishScenes';
@@ -52,6 +53,7 @@ async function captureScene(
     problems.push(String(error));
   }
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${scene.name}.png` });
+  problems.push(...(await listInaccessibleControls(page)));
   await page.close();
 
   const unexpectedProblems = problems.filter((problem) => !scene.expectedProblem?.test(problem));

@@ -89,7 +89,10 @@ export const TYPE_SCALE = {
   label: createTextStyle('bold', 13, 17),
   caption: createTextStyle('medium', 12, 16),
   captionStrong: createTextStyle('bold', 12, 16),
-  overline: createTextStyle('extraBold', 12, 16, { letterSpacing: 1, textTransform: 'uppercase' }),
+  overline: {
+    ...createTextStyle('extraBold', 12, 16, { letterSpacing: 1, textTransform: 'uppercase' }),
+    maxFontSizeMultiplier: 1.5,
+  },
 };
 
 export type TextVariant = keyof typeof TYPE_SCALE;

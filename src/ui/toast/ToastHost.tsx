@@ -14,6 +14,9 @@ const VISIBLE_DURATION_MS = 4000;
 /** The gap over the tab bar, which also clears a footer with one row of buttons. */
 const BOTTOM_GAP = 18;
 
+/** A toast does not scroll, so larger text would cover a small screen. */
+const MAX_FONT_SCALE = 1.4;
+
 type ToastCardProps = ToastConfigParams<{ content?: ToastContent }>;
 
 const TOAST_CONFIG = { message: (params: ToastCardProps) => <ToastCard {...params} /> };
@@ -46,11 +49,15 @@ function ToastCard({ isVisible, props: { content } }: ToastCardProps): ReactElem
     >
       <Icon name={icon} size={22} color="accent" />
       <View className="flex-1 py-1.5 pr-1">
-        <Text variant="bodyStrong" color="textOnInverse">
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="bodyStrong" color="textOnInverse">
           {message}
         </Text>
         {detail !== undefined && (
-          <Text variant="small" color="textOnInverseSecondary">
+          <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant="small"
+            color="textOnInverseSecondary"
+          >
             {detail}
           </Text>
         )}
@@ -67,7 +74,7 @@ function ToastCard({ isVisible, props: { content } }: ToastCardProps): ReactElem
             action.onPress();
           }}
         >
-          <Text variant="bodyStrong" color="accent">
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="bodyStrong" color="accent">
             {action.label}
           </Text>
         </Pressable>

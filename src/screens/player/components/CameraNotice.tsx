@@ -42,6 +42,7 @@ export function CameraNotice({ reason }: CameraNoticeProps): ReactElement {
           label={t(reason === 'denied' ? 'player.mirror.settings' : 'actions.tryAgain')}
           variant="tonal"
           size="compact"
+          maxFontSizeMultiplier={1.3}
           onPress={reason === 'denied' ? camera.openSystemSettings : toggleMirror}
         />
       </View>

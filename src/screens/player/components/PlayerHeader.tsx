@@ -35,6 +35,7 @@ export function PlayerHeader({ onEndPress }: PlayerHeaderProps): ReactElement {
         <View accessible className="flex-1 pl-1">
           <Text
             variant="section"
+            maxFontSizeMultiplier={1.1}
             color={isOnAccent ? 'primary' : BLOCK_COLORS[blockType].text}
             shrinksToFit
           >
