@@ -22,6 +22,9 @@ export type OpenedApp = {
   externalRequests: string[];
 };
 
+/** expo-video's browser player leaves this rejection unhandled when a clip unmounts as it starts. */
+const INTERRUPTED_PLAYBACK = /^The play\(\) request was interrupted/;
+
 const DEFAULT_PARAMETERS = { date: '2027-01-14T16:30', seed: '7' };
 
 export async function openApp(
@@ -37,7 +40,11 @@ export async function openApp(
   const problems: string[] = [];
   const externalRequests: string[] = [];
 
-  page.on('pageerror', (error) => problems.push(error.message));
+  page.on('pageerror', (error) => {
+    if (!INTERRUPTED_PLAYBACK.test(error.message)) {
+      problems.push(error.message);
+    }
+  });
   page.on('console', (message) => {
     if (message.type() === 'error' || message.type() === 'warning') {
       problems.push(message.text());

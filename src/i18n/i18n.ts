@@ -38,3 +38,8 @@ void i18n.init({
   // React Native renders text, not HTML, so escaping would corrupt a nickname such as "O'Neil".
   interpolation: { escapeValue: false },
 });
+
+// The built-in formatter constructs an `Intl.NumberFormat` for each distinct set of other
+// variables in a string, which is one for every History row.
+const numberFormat = new Intl.NumberFormat('en');
+i18n.services.formatter?.add('number', (value: number) => numberFormat.format(value));
