@@ -13,11 +13,13 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
+import { useDeferredItems } from '@/ui/useDeferredItems';
 import { CurrentChallengeCard } from './components/CurrentChallengeCard';
 import { PastChallengeRow } from './components/PastChallengeRow';
 
 /** Two weeks of daily and weekly challenges. */
 const ROWS_PER_PAGE = 16;
+const VISIBLE_ROW_COUNT = 6;
 
 export function ChallengesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ export function ChallengesScreen(): ReactElement {
     () => listPastChallenges({ log, rules: rewardRules, startDate, today }),
     [log, rewardRules, startDate, today],
   );
+  const listedChallenges = useDeferredItems(pastChallenges.slice(0, rowCount), VISIBLE_ROW_COUNT);
 
   return (
     <Screen gap={12} header={<ScreenHeader title={t('challenges.title')} />}>
@@ -40,7 +43,7 @@ export function ChallengesScreen(): ReactElement {
       </Text>
       <SectionHeader title={t('challenges.past.title')} detail={t('challenges.past.detail')} />
       <CardList>
-        {pastChallenges.slice(0, rowCount).map((challenge) => (
+        {listedChallenges.map((challenge) => (
           <PastChallengeRow key={challenge.id} challenge={challenge} />
         ))}
         {pastChallenges.length === 0 && (

@@ -11,6 +11,7 @@ import { ButtonRow } from '@/ui/ButtonRow';
 import { CardList } from '@/ui/CardList';
 import { Screen } from '@/ui/Screen';
 import { hideToast } from '@/ui/toast/showToast';
+import { useDeferredItems } from '@/ui/useDeferredItems';
 import { BlockSection } from './components/BlockSection';
 import { SwapSheet } from './components/SwapSheet';
 import { WorkoutSummary } from './components/WorkoutSummary';
@@ -21,6 +22,7 @@ export function PreviewScreen({ navigation, route }: StackScreenProps<'Preview'>
   const startWorkout = useStartWorkout();
   const editor = useWorkoutEditor(route.params.durationMin);
   const { plan, workout, swap } = editor;
+  const blocks = useDeferredItems(workout.blocks, 1);
 
   // The Undo toast has no meaning on another screen.
   useEffect(() => navigation.addListener('beforeRemove', hideToast), [navigation]);
@@ -57,7 +59,7 @@ export function PreviewScreen({ navigation, route }: StackScreenProps<'Preview'>
           />
         </CardList>
       )}
-      {workout.blocks.map((block) => (
+      {blocks.map((block) => (
         <BlockSection
           key={block.type}
           block={block}

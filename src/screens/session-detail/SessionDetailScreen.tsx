@@ -11,6 +11,7 @@ import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
+import { useDeferredItems } from '@/ui/useDeferredItems';
 import { BlockResultCard } from './components/BlockResultCard';
 import { RatingCard } from './components/RatingCard';
 import { SessionSummaryCard } from './components/SessionSummaryCard';
@@ -24,6 +25,7 @@ export function SessionDetailScreen({
   const { sessionId } = route.params;
   const log = useAppStore((state) => state.log);
   const outcome = getSavedOutcome(log, sessionId);
+  const blocks = useDeferredItems(summarizeBlocks(outcome?.session.slots ?? []), 1);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   // Deletion removes the session from the log before the navigator removes this screen.
@@ -62,7 +64,7 @@ export function SessionDetailScreen({
         title={t('history.detail.blocksTitle')}
         detail={session.mirrorUsed ? t('history.detail.mirrorUsed') : undefined}
       />
-      {summarizeBlocks(session.slots).map((block) => (
+      {blocks.map((block) => (
         <BlockResultCard key={block.blockType} summary={block} />
       ))}
       <DeleteSessionDialog
