@@ -63,6 +63,11 @@ module.exports = defineConfig(
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {
+    // Generated, with three imports for each clip.
+    files: ['src/assets/exerciseMedia.ts'],
+    rules: { 'max-lines': 'off' },
+  },
+  {
     // Expo loads a config plugin's default export.
     files: ['plugins/*.ts'],
     rules: { 'import/no-default-export': 'off' },

@@ -12,7 +12,7 @@ const CHROMIUM_FLAGS = [
 /** Launches the browser at `CHROMIUM_PATH`, or the `chromium` on `PATH`. */
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    executablePath: String(process.env.CHROMIUM_PATH ?? which.sync('chromium')),
     args: CHROMIUM_FLAGS,
   });
 }

@@ -7,10 +7,10 @@ function RoomIllustration(): ReactElement {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 358 256" preserveAspectRatio="xMidYMid slice">
       <Rect width={358} height={256} fill="#69727E" />
-      <Rect y={196} width={358} height={60} fill="#565D68" />
-      <Rect x={32} y={52} width={74} height={92} rx={6} fill="#7F8996" />
+      <Path d="M0 196h358v60H0z" fill="#565D68" />
+      <Path d="M32 52h74v92H32z" fill="#7F8996" />
       <Path d="M69 52v92M32 98h74" stroke="#69727E" strokeWidth={4} />
-      <Rect x={272} y={150} width={110} height={58} rx={12} fill="#4C535D" />
+      <Path d="M358 150h-74q-12 0-12 12v46h86z" fill="#4C535D" />
       <Ellipse cx={199} cy={240} rx={40} ry={7} fill="#474D57" />
       <G fill="none" stroke="#22262D" strokeLinecap="round" strokeLinejoin="round" strokeWidth={11}>
         <Path d="M186 108l-17-22-9-28M212 108l17-22 9-28M190 154l-7 30 2 34M208 154l7 30-2 34" />

@@ -16,7 +16,6 @@ type IconButtonProps = {
   size?: keyof typeof ICON_SIZES;
   color?: Color;
   fill?: Color;
-  isDisabled?: boolean;
   className?: string;
 };
 
@@ -27,7 +26,6 @@ export function IconButton({
   size = 48,
   color = 'primary',
   fill = 'control',
-  isDisabled = false,
   className,
 }: IconButtonProps): ReactElement {
   const isRaised = useContext(SurfaceContext) === 'background';
@@ -36,7 +34,6 @@ export function IconButton({
       role="button"
       label={label}
       onPress={onPress}
-      disabled={isDisabled}
       className={clsx(
         'items-center justify-center rounded-full',
         isRaised && 'shadow-control',
@@ -44,7 +41,7 @@ export function IconButton({
       )}
       style={{ width: size, height: size, backgroundColor: useColor(fill) }}
     >
-      <Icon name={icon} size={ICON_SIZES[size]} color={isDisabled ? 'borderStrong' : color} />
+      <Icon name={icon} size={ICON_SIZES[size]} color={color} />
     </Pressable>
   );
 }

@@ -33,7 +33,8 @@ export const home = {
     discard: 'Discard',
     dialogTitle: 'Save this one first',
     dialogBody_one: 'Your paused workout has {{count}} move done. Save it, then pick a new time.',
-    dialogBody_other: 'Your paused workout has {{count}} moves done. Save it, then pick a new time.',
+    dialogBody_other:
+      'Your paused workout has {{count}} moves done. Save it, then pick a new time.',
     dialogCancel: 'Not now',
   },
   challenges: {

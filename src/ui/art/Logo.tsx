@@ -9,7 +9,6 @@ import { LogoMark } from './LogoMark';
 const SIZES = {
   small: { markSize: 21, variant: 'numeral' },
   regular: { markSize: 26, variant: 'section' },
-  large: { markSize: 43, variant: 'screenTitle' },
 } as const;
 
 type LogoProps = {

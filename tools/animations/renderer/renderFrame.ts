@@ -10,7 +10,7 @@ import { RayTracer } from './RayTracer';
 import { Scene } from './Scene';
 import { VISIBILITY_STRIDE_PX, VisibilityCache } from './VisibilityCache';
 
-export const CHANNEL_COUNT = 3;
+const CHANNEL_COUNT = 3;
 const EDGE_DEPTH_DIFFERENCE = 0.012;
 /** A triangle of extra samples for pixels on an edge. */
 const EDGE_SAMPLE_OFFSETS = [

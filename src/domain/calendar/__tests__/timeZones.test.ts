@@ -84,7 +84,7 @@ describe.each(TIME_ZONES)('in $timeZone', ({ timeZone, offsets }) => {
     expect(templateIds).toEqual(['start-your-engine', 'minute-maker']);
   });
 
-  describe('scenario 21', () => {
+  describe('across clock and calendar changes', () => {
     it.each([
       [0, 30],
       [23, 30],
@@ -153,7 +153,7 @@ describe.each(TIME_ZONES)('in $timeZone', ({ timeZone, offsets }) => {
     });
   });
 
-  it('expires the weekly challenge at Monday 00:00 (scenario 7)', () => {
+  it('expires the weekly challenge at Monday 00:00', () => {
     const query = { log: buildTrainingLog([]), rules: REWARD_RULES, localDate: '2027-01-10' };
     const instants = [new Date(2027, 0, 10, 23, 59), new Date(2027, 0, 11, 0, 1)];
 

@@ -55,7 +55,7 @@ describe('calculateStats', () => {
     );
   });
 
-  it('totals 3,650 sessions (scenario 16)', () => {
+  it('totals 3,650 sessions', () => {
     const sessions = listDates('2017-01-17', 3650).map((localDate) => buildSession({ localDate }));
 
     expect(calculateStats({ ...EMPTY_TRAINING_LOG, sessions }, TODAY)).toMatchObject({

@@ -35,7 +35,7 @@ describe('addSessionToLog', () => {
     ]);
   });
 
-  it('changes nothing when the same outcome is added again (scenario 10)', () => {
+  it('changes nothing when the same outcome is added again', () => {
     const log = addSessionToLog(TWO_DAY_LOG, THIRD_OUTCOME, { effort: 4 });
 
     expect(addSessionToLog(log, THIRD_OUTCOME, { effort: 4 })).toBe(log);
