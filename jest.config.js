@@ -42,5 +42,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   projects: [logicProject, createScreenProject('ios'), createScreenProject('android')],
+  // Some tests play a whole workout through the screens.
   testTimeout: 120_000,
+  // Each screen suite loads the whole app, so a worker is replaced before it exhausts its heap.
+  workerIdleMemoryLimit: '1GB',
 };
