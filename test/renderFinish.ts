@@ -39,3 +39,8 @@ export async function renderSummary(options?: FinishOptions) {
   await skipToSummary();
   return app;
 }
+
+export async function rateAndFinish() {
+  await press('3 Solid', 'radio');
+  await press('Done');
+}

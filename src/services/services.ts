@@ -1,4 +1,5 @@
 import type { ComponentType, RefObject } from 'react';
+import type { PlayerCue } from '@/domain/player/playerTransitions';
 
 /** Synchronous. `set`, `remove` and `clear` throw when the change did not reach the disk. */
 export type KeyValueStorage = {
@@ -34,7 +35,7 @@ export type CameraService = {
   Preview: ComponentType<CameraPreviewProps>;
 };
 
-export type SoundCue = 'countdown' | 'start' | 'switch-sides' | 'rest' | 'finish';
+export type SoundCue = PlayerCue;
 
 export type AudioService = {
   playCue: (cue: SoundCue) => void;

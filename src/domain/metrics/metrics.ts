@@ -1,4 +1,5 @@
 import { toDayIndex, toWeekIndex } from '@/domain/calendar/dayIndex';
+import { groupBy } from '@/domain/collections/groupBy';
 import type { BlockType } from '@/domain/exercises/exercise';
 import type { ScoredSession, SessionSlot } from '@/domain/sessions/session';
 import { sumActiveMinutes } from '@/domain/sessions/sessionMinutes';
@@ -37,7 +38,7 @@ function listCompletedSlots(session: ScoredSession): SessionSlot[] {
   return session.slots.filter((slot) => slot.isCompleted);
 }
 
-function countCompletedSlots(sessions: Sessions, blockType: BlockType): number {
+function countCompletedBlockSlots(sessions: Sessions, blockType: BlockType): number {
   return sessions.reduce(
     (sum, session) =>
       sum + listCompletedSlots(session).filter((slot) => slot.blockType === blockType).length,
@@ -58,13 +59,9 @@ function listTrainingRuns(sessions: Sessions): Run[] {
 }
 
 function listActiveWeekIndexes(sessions: Sessions): number[] {
-  const dayCountByWeek = new Map<number, number>();
-  for (const date of new Set(sessions.map((session) => session.localDate))) {
-    const weekIndex = toWeekIndex(date);
-    dayCountByWeek.set(weekIndex, (dayCountByWeek.get(weekIndex) ?? 0) + 1);
-  }
-  return [...dayCountByWeek]
-    .filter(([, dayCount]) => dayCount >= MIN_TRAINING_DAYS_PER_ACTIVE_WEEK)
+  const dates = [...new Set(sessions.map((session) => session.localDate))];
+  return [...groupBy(dates, toWeekIndex)]
+    .filter(([, weekDates]) => weekDates.length >= MIN_TRAINING_DAYS_PER_ACTIVE_WEEK)
     .map(([weekIndex]) => weekIndex);
 }
 
@@ -98,8 +95,8 @@ export const METRICS = {
   exerciseCount: countDistinctExercises,
 
   slotCount: (sessions) => sessions.reduce((sum, session) => sum + session.completedItems, 0),
-  strengthSlotCount: (sessions) => countCompletedSlots(sessions, 'strength'),
-  plyoSlotCount: (sessions) => countCompletedSlots(sessions, 'plyo'),
+  strengthSlotCount: (sessions) => countCompletedBlockSlots(sessions, 'strength'),
+  plyoSlotCount: (sessions) => countCompletedBlockSlots(sessions, 'plyo'),
   trainingMinutes: sumActiveMinutes,
   longestCompletedWorkoutMin: (sessions) =>
     sessions

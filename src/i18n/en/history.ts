@@ -64,6 +64,5 @@ export const history = {
     done: 'Done',
     skipped: 'Skipped',
     partlyDone: 'Did {{completedCount}} of {{plannedCount}}',
-    share: 'Share workout',
   },
 } as const;

@@ -52,7 +52,7 @@ export function SessionDetailScreen({
       footer={
         <Button
           icon="tray-arrow-up"
-          label={t('history.detail.share')}
+          label={t('share.title')}
           onPress={() => navigation.navigate('Share', { sessionId })}
         />
       }

@@ -1,3 +1,4 @@
+import { getLabel } from '@test/getLabel';
 import { buildProfile } from '@test/buildProfile';
 import { openExerciseDetail } from '@test/openExerciseDetail';
 import { renderApp } from '@test/renderApp';
@@ -10,7 +11,7 @@ async function renderDetail(formName: string, profile = buildProfile()) {
 }
 
 function listCueLabels() {
-  return screen.getAllByLabelText(/^Step \d/).map((cue) => cue.props['aria-label'] as string);
+  return screen.getAllByLabelText(/^Step \d/).map(getLabel);
 }
 
 describe('content', () => {

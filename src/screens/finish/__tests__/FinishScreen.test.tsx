@@ -1,7 +1,7 @@
 import { buildTrainingLog } from '@test/buildSession';
 import { getLabel } from '@test/getLabel';
 import { renderApp } from '@test/renderApp';
-import { renderFinish, renderSummary, skipToSummary } from '@test/renderFinish';
+import { rateAndFinish, renderFinish, renderSummary, skipToSummary } from '@test/renderFinish';
 import { advanceTime, press, pressTwice } from '@test/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView } from 'react-native';
@@ -13,11 +13,6 @@ async function playWorkout(minutes: number) {
   await press('Start');
   await advanceTime(minutes * 60_000, 15_000);
   await skipToSummary();
-}
-
-async function rateAndFinish() {
-  await press('3 Solid', 'radio');
-  await press('Done');
 }
 
 function typeNote(note: string) {

@@ -1,3 +1,4 @@
+import { getLabel } from '@test/getLabel';
 import { renderApp } from '@test/renderApp';
 import { press } from '@test/userActions';
 import { act, getDefaultNormalizer, screen } from '@testing-library/react-native';
@@ -17,10 +18,7 @@ export async function longPressSession(sessionId: string) {
 }
 
 function listLabels(role: 'button' | 'img', name: RegExp) {
-  return screen
-    .queryAllByRole(role, { name })
-    .map((element) => String(element.props.accessibilityLabel ?? element.props['aria-label']))
-    .map(getDefaultNormalizer());
+  return screen.queryAllByRole(role, { name }).map(getLabel).map(getDefaultNormalizer());
 }
 
 export function listRowLabels() {

@@ -1,3 +1,4 @@
+import { rateAndFinish } from '@test/renderFinish';
 import { advanceTime, press, pressAndroidBack } from '@test/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -6,7 +7,6 @@ import {
   fastForward,
   queryMove,
   queryTimer,
-  rateAndFinish,
   renderPausedPlayer,
   renderPlayer,
   startFromHome,

@@ -63,8 +63,3 @@ export function queryTimer(remainingSec: number) {
 export function queryMove(moveNumber: number) {
   return screen.queryByRole('progressbar', { name: `Move ${moveNumber} of 12` });
 }
-
-export async function rateAndFinish() {
-  await press('3 Solid', 'radio');
-  await press('Done');
-}
